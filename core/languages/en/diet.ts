@@ -1,0 +1,9 @@
+export const diet = {
+  slot: {
+    breakfast: 'Breakfast',
+    lunch: 'Lunch',
+    dinner: 'Dinner',
+    snack: 'Snack',
+  },
+  errors: {},
+};

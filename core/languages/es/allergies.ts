@@ -1,0 +1,5 @@
+import type { allergies as english } from '../en/allergies';
+
+export const allergies: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { insights as english } from '../en/insights';
+
+export const insights: typeof english = {
+  errors: {},
+};

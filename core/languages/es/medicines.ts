@@ -1,0 +1,5 @@
+import type { medicines as english } from '../en/medicines';
+
+export const medicines: typeof english = {
+  errors: {},
+};

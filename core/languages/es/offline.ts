@@ -1,0 +1,5 @@
+import type { offline as english } from '../en/offline';
+
+export const offline: typeof english = {
+  errors: {},
+};

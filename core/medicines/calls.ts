@@ -1,0 +1,5 @@
+import { defineList } from '../api/call';
+
+export const medicineCalls = {
+  listMedications: defineList('medication', '/medications', "The current and recent orders of the caller's patients"),
+};

@@ -1,0 +1,38 @@
+export const GLUCOSE_UNITS = ['mg/dL', 'mmol/L'] as const;
+export const WEIGHT_UNITS = ['kg', 'lb'] as const;
+export const UNITS = [...GLUCOSE_UNITS, 'mmHg', ...WEIGHT_UNITS] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const METRICS = ['glucose', 'bp', 'weight'] as const;
+export type Metric = (typeof METRICS)[number];
+
+export interface UnitChoice {
+  glucoseUnit: (typeof GLUCOSE_UNITS)[number];
+  weightUnit: (typeof WEIGHT_UNITS)[number];
+}
+
+export const STORED_UNIT = { glucose: 'mg/dL', bp: 'mmHg', weight: 'kg' } as const satisfies Record<Metric, Unit>;
+
+const SCALES: Record<Unit, { metric: Metric; inStoredUnits: number; shownDecimals: number }> = {
+  'mg/dL': { metric: 'glucose', inStoredUnits: 1, shownDecimals: 0 },
+  'mmol/L': { metric: 'glucose', inStoredUnits: 18, shownDecimals: 1 },
+  mmHg: { metric: 'bp', inStoredUnits: 1, shownDecimals: 0 },
+  kg: { metric: 'weight', inStoredUnits: 1, shownDecimals: 1 },
+  lb: { metric: 'weight', inStoredUnits: 0.45359237, shownDecimals: 1 },
+};
+
+export const roundTo = (value: number, decimals: number): number => Math.round(value * 10 ** decimals) / 10 ** decimals;
+
+export const metricOf = (unit: Unit): Metric => SCALES[unit].metric;
+
+export const decimalsOf = (unit: Unit): number => SCALES[unit].shownDecimals;
+
+/** Whole mg/dL and mmHg, and kg to 10 g, which keeps a tenth of a pound. */
+export const toStored = (value: number, unit: Unit): number =>
+  roundTo(value * SCALES[unit].inStoredUnits, metricOf(unit) === 'weight' ? 2 : 0);
+
+export const fromStored = (value: number, unit: Unit): number =>
+  roundTo(value / SCALES[unit].inStoredUnits, decimalsOf(unit));
+
+export const shownUnit = (metric: Metric, { glucoseUnit, weightUnit }: UnitChoice): Unit =>
+  metric === 'glucose' ? glucoseUnit : metric === 'weight' ? weightUnit : 'mmHg';
