@@ -52,7 +52,7 @@ export const decodeGlucose = (bytes: Uint8Array): GlucoseRecord | null =>
     return {
       sequence,
       localTime: baseTime && addMinutes(baseTime, offsetMinutes ?? 0),
-      mgdl: range || deviceError ? null : concentration,
+      mgdl: range || unusable ? null : concentration,
       range,
       controlSolution: (sample & 0x0f) === CONTROL_SOLUTION.type || sample >> 4 === CONTROL_SOLUTION.location,
       contextFollows: hasBit(flags, GLUCOSE_FLAG.contextFollows),
