@@ -1,0 +1,30 @@
+import { classWithId } from '../drugs/catalogue';
+import type { Language } from '../languages';
+import type { Wording } from '../languages/wording';
+import type { Link } from './crossReactions';
+import type { Allergy } from './schema';
+
+type Words = Pick<Wording, 't' | 'language'>;
+
+export const labelOf = (id: string, language: Language): string => classWithId(id)?.label[language] ?? id;
+
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Why the medicine conflicts, in a sentence or two. */
+export function explainConflict({ why, allergen, ingredient, group }: Link, { t, language }: Words): string {
+  const replace = {
+    allergen: labelOf(allergen, language),
+    ingredient: labelOf(ingredient, language),
+    group: labelOf(group, language),
+  };
+  return capitalised(t(`allergies.why.${why}`, { replace }));
+}
+
+/** "Penicillin (severe: hives)". */
+export function describeAllergy(
+  { allergen, reaction, severity }: Pick<Allergy, 'allergen' | 'reaction' | 'severity'>,
+  { t }: Words,
+): string {
+  const grade = t(`allergies.severity.${severity}`).toLowerCase();
+  return `${allergen} (${reaction ? `${grade}: ${reaction}` : grade})`;
+}

@@ -1,0 +1,34 @@
+import type { Language } from '../languages';
+import { classWithId, distinct, lineageOf, PRECAUTIONS, substanceNamed } from './catalogue';
+import { resolve, type Resolution } from './resolve';
+import type { Meaning, Named } from './schema';
+
+export const identifyMedicine = (medicine: Named): Resolution => resolve(medicine, 'medicine');
+
+const lineagesOf = ({ ingredients, classes }: Meaning): string[] =>
+  distinct([...ingredients, ...classes].flatMap(lineageOf));
+
+/** `classId` is an id in `data/classes.json`. */
+export const isInClass = (medicine: Named, classId: string): boolean =>
+  lineagesOf(identifyMedicine(medicine)).includes(classId);
+
+export const isInsulin = (medicine: Named): boolean => isInClass(medicine, 'insulins');
+
+/** Insulin, and the tablets that make the body release it: sulfonylureas and glinides. */
+export const canCauseLows = (medicine: Named): boolean => isInClass(medicine, 'causesLows');
+
+export function sharedIngredients(first: Named, second: Named): string[] {
+  const { ingredients } = identifyMedicine(second);
+  return identifyMedicine(first).ingredients.filter((ingredient) => ingredients.includes(ingredient));
+}
+
+export function precautionsOf(meaning: Meaning, language: Language): string[] {
+  const keys = [...lineagesOf(meaning), ...meaning.contains].flatMap(
+    (id) => (substanceNamed(id) ?? classWithId(id))?.precautions ?? [],
+  );
+  return distinct(keys).flatMap((key) => PRECAUTIONS[key]?.[language] ?? []);
+}
+
+/** One sentence each; none for a medicine that the catalogue lacks. */
+export const precautionsFor = (medicine: Named, language: Language): string[] =>
+  precautionsOf(identifyMedicine(medicine), language);
