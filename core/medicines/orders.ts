@@ -1,0 +1,23 @@
+import type { Instant } from '../time/instants';
+import { dateIn } from '../time/zones';
+import type { Medication } from './schema';
+
+/** Stops each order that another replaces. The server does so on arrival, but a change may still be in the outbox. */
+export function withChangesApplied(orders: readonly Medication[]): Medication[] {
+  const successors = new Map(orders.map((order) => [order.replacesId, order]));
+  return orders.map((order) => {
+    const successor = !order.stoppedAt && successors.get(order.id);
+    return successor ? { ...order, stoppedAt: successor.enteredAt, stoppedBy: successor.enteredBy } : order;
+  });
+}
+
+/** Neither stopped nor past its end date. An order that has yet to start is current. */
+export const isCurrent = (order: Medication, now: Instant, timeZone: string): boolean =>
+  order.stoppedAt === null && (order.endDate === null || order.endDate >= dateIn(now, timeZone));
+
+export const currentOrders = (orders: readonly Medication[], now: Instant, timeZone: string): Medication[] =>
+  withChangesApplied(orders).filter((order) => isCurrent(order, now, timeZone));
+
+/** The allergies that block this medicine and that nobody has overridden. */
+export const openConflicts = ({ conflictIds, overriddenIds }: Medication): string[] =>
+  conflictIds.filter((allergyId) => !overriddenIds.includes(allergyId));
