@@ -1,5 +1,19 @@
 import type { kit as english } from '../en/kit';
 
 export const kit: typeof english = {
-  errors: {},
+  tabs: { patients: 'Pacientes', alerts: 'Alertas', schedule: 'Agenda', dietPlans: 'Dietas', devices: 'Equipos' },
+  choose: 'Elegir',
+  clearSearch: 'Borrar la búsqueda',
+  clearDate: 'Borrar la fecha',
+  checkFields: 'Revise el campo marcado',
+  loadFailed: 'No se pudo cargar',
+  discard: {
+    title: '¿Descartar lo que escribió?',
+    message: 'No se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  errors: {
+    unexpected: 'Algo falló en la aplicación. Inténtelo de nuevo',
+  },
 };

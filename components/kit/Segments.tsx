@@ -1,0 +1,48 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import type { Option } from './Field';
+import { Text } from './Text';
+
+interface SegmentsProps<Value extends string> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+/** How much of the segment before the chosen one stays in view when the strip scrolls. */
+const PEEK = 48;
+
+/** A strip of sub-tabs that shares the width, and scrolls sideways when its words do not fit. */
+export function Segments<Value extends string>(segments: SegmentsProps<Value>): ReactNode {
+  const { label, options, value, onChange, className = '' } = segments;
+  const strip = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const offset = offsets[value] ?? 0;
+  useEffect(() => strip.current?.scrollTo({ x: Math.max(offset - PEEK, 0) }), [offset]);
+
+  return (
+    <View className={`overflow-hidden rounded-full bg-primary-soft ${className}`}>
+      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
+        <View role="tablist" aria-label={label} className="grow flex-row p-1">
+          {options.map((option) => (
+            <Pressable
+              key={option.value}
+              role="tab"
+              aria-selected={option.value === value}
+              hitSlop={4}
+              onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) => setOffsets((known) => ({ ...known, [option.value]: layout.x }))}
+              className={`min-h-11 grow items-center justify-center rounded-full px-2.5 active:opacity-70 ${option.value === value ? 'bg-primary' : ''}`}
+            >
+              <Text size="caption" bold color={option.value === value ? 'onPrimary' : 'primary'}>
+                {option.label}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export const haptics = {
+  press: (): void => void impactAsync(ImpactFeedbackStyle.Light),
+  success: (): void => void notificationAsync(NotificationFeedbackType.Success),
+  warning: (): void => void notificationAsync(NotificationFeedbackType.Warning),
+  error: (): void => void notificationAsync(NotificationFeedbackType.Error),
+};
