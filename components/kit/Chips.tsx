@@ -41,7 +41,13 @@ export function Chips<Value extends string>(
     <Field {...field}>
       <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
         {field.options.map(({ value, label }) => (
-          <Chip key={value} role="radio" label={label} chosen={value === field.value} onPress={() => field.onChange(value)} />
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            chosen={value === field.value}
+            onPress={() => field.onChange(value)}
+          />
         ))}
       </View>
     </Field>

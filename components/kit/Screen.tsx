@@ -74,7 +74,9 @@ function Header({ title, subtitle, tab, root, actions }: ScreenProps): ReactNode
         ) : null}
       </View>
       {actions}
-      {tab && <IconButton icon="settings-outline" label={t('settings.title')} onPress={() => router.push('/settings')} />}
+      {tab && (
+        <IconButton icon="settings-outline" label={t('settings.title')} onPress={() => router.push('/settings')} />
+      )}
     </View>
   );
 }

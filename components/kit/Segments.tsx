@@ -33,7 +33,9 @@ export function Segments<Value extends string>(segments: SegmentsProps<Value>): 
               aria-selected={option.value === value}
               hitSlop={4}
               onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) => setOffsets((known) => ({ ...known, [option.value]: layout.x }))}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsets((known) => ({ ...known, [option.value]: layout.x }))
+              }
               className={`min-h-11 grow items-center justify-center rounded-full px-2.5 active:opacity-70 ${option.value === value ? 'bg-primary' : ''}`}
             >
               <Text size="caption" bold color={option.value === value ? 'onPrimary' : 'primary'}>

@@ -40,7 +40,12 @@ const MAX_SHOWN_COUNT = 99;
 export function CountBadge({ count, label }: { count: number; label: string }): ReactNode {
   if (count === 0) return null;
   return (
-    <View accessible role="img" aria-label={label} className="min-w-6 items-center rounded-full bg-urgent px-1.5 py-0.5">
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className="min-w-6 items-center rounded-full bg-urgent px-1.5 py-0.5"
+    >
       <Text size="caption" color="onUrgent" bold maxFontSizeMultiplier={1.2}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>

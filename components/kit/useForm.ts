@@ -59,7 +59,11 @@ const changesIn = <Values extends FieldValues>(values: Values, saved: FieldValue
     Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(saved[name])),
   ) as Partial<Values>;
 
-export function useForm<Values extends FieldValues>({ initial, onSubmit, fieldFor }: FormOptions<Values>): Form<Values> {
+export function useForm<Values extends FieldValues>({
+  initial,
+  onSubmit,
+  fieldFor,
+}: FormOptions<Values>): Form<Values> {
   const { t } = useWording();
   const { control, formState, getValues, setValue, setError, clearErrors, reset } = useHookForm<Values>({
     defaultValues: initial as DefaultValues<Values>,

@@ -1,0 +1,4 @@
+import type { ReactNode } from 'react';
+import type { Patient } from '../../core/patients/schema';
+
+export const AllergiesTab = (_props: { patient: Patient }): ReactNode => null;
