@@ -1,0 +1,40 @@
+import { useStore } from 'zustand';
+import { useWorkspace, workspaceNow } from '../session/store';
+import type { Body, Entry, WriteName } from './entry';
+import type { OutboxState } from './outbox';
+import type { Write, Written } from './writer';
+
+export { outboxEvents } from '../session/events';
+export type { Entry, WriteName } from './entry';
+
+/** Saves several entries of one kind, all or none. */
+export const saveAll = async <Name extends WriteName>(name: Name, writes: Write<Name>[]): Promise<Written<Name>[]> =>
+  workspaceNow().writer.saveAll(name, writes);
+
+/** Resolves once the entry is on disk. Throws a `ZodError` or a `Refusal` that a form can show. */
+export const save = async <Name extends WriteName>(name: Name, write: Write<Name>): Promise<Written<Name>> =>
+  (await saveAll(name, [write]))[0] as Written<Name>;
+
+export const retryEntries = (entries: Entry[]): Promise<void> => workspaceNow().writer.retry(entries);
+
+export const correctEntry = (entry: Entry, body: Body): Promise<void> => workspaceNow().writer.correct(entry, body);
+
+export const discardEntries = (entries: Entry[]): Promise<void> => workspaceNow().writer.discard(entries);
+
+export const useOutbox = (): OutboxState => useStore(useWorkspace().outbox.state);
+
+export const outboxNow = (): OutboxState => workspaceNow().outbox.state.getState();
+
+const idsByQueue = new WeakMap<Entry[], Set<string>>();
+
+function waitingIds({ waiting }: OutboxState): Set<string> {
+  const ids = idsByQueue.get(waiting) ?? new Set(waiting.map(({ record }) => record.id));
+  idsByQueue.set(waiting, ids);
+  return ids;
+}
+
+/** Whether an entry about this record has yet to reach the server. */
+export const isWaiting = (id: string): boolean => waitingIds(outboxNow()).has(id);
+
+export const useIsWaiting = (id: string): boolean =>
+  useStore(useWorkspace().outbox.state, (state) => waitingIds(state).has(id));

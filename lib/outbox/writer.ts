@@ -1,0 +1,90 @@
+import type { Emitter } from 'mitt';
+import pLimit from 'p-limit';
+import type { Facility } from '../../core/accounts/schema';
+import type { AnswerOf, BodyInputOf, Origin } from '../../core/api/call';
+import type { Calls } from '../../core/api/calls';
+import type { Records, RecordType } from '../../core/api/records';
+import { Refusal } from '../../core/api/refusal';
+import type { Instant } from '../../core/time/instants';
+import type { ServerClock } from '../api/serverClock';
+import { dependentsOf, draft, type Body, type Entry, type WriteName } from './entry';
+import type { Outbox } from './outbox';
+import type { OutboxEvents } from './sender';
+
+export type Written<Name extends WriteName> = AnswerOf<Calls[Name]>;
+
+export interface Write<Name extends WriteName> {
+  /** The record that a change is about. A creation's id is in its body. */
+  id?: string;
+  body: BodyInputOf<Calls[Name]>;
+  /** That record, where it was fetched on demand and so is not in the cache. */
+  current?: Written<Name>;
+}
+
+export interface WriterParts {
+  owner: string;
+  outbox: Outbox;
+  clock: ServerClock;
+  newId: () => string;
+  events: Emitter<OutboxEvents>;
+  facility: () => Facility;
+  find: <Type extends RecordType>(type: Type, id: string) => Records[Type] | undefined;
+}
+
+/** Turns what someone entered into outbox entries, and lets them mend the refused ones. */
+export class Writer {
+  // Each entry is built on the records as the one before left them.
+  private readonly inTurn = pLimit(1);
+
+  constructor(private readonly parts: WriterParts) {}
+
+  saveAll<Name extends WriteName>(name: Name, writes: Write<Name>[]): Promise<Written<Name>[]> {
+    const { outbox, clock, newId, events } = this.parts;
+    return this.inTurn(async () => {
+      const origin = this.origin(clock.now());
+      const common = { lot: newId(), enteredAt: origin.at, clockOffset: clock.offset, refusal: null };
+      const entries = writes.map(({ id: subjectId = '', body, current }) => {
+        const id = newId();
+        const subject = (type: RecordType) => this.linked(type, subjectId, current as Entry['record'] | undefined);
+        return { ...draft(name, body, subject, origin), ...common, id, place: outbox.nextPlace(id) } as Entry;
+      });
+      await outbox.put(entries);
+      if (entries.length > 0) events.emit('saved', entries);
+      return entries.map(({ record }) => record as Written<Name>);
+    });
+  }
+
+  /** Puts refused entries back in their places in the queue. */
+  retry(entries: Entry[]): Promise<void> {
+    return this.parts.outbox.put(entries.map((entry) => ({ ...entry, refusal: null })));
+  }
+
+  /** Like `retry`, with another body, which passes through the same rules as a new entry. */
+  async correct(entry: Entry, body: Body): Promise<void> {
+    const { outbox, newId, events } = this.parts;
+    const subject = (type: RecordType) => this.linked(type, entry.record.id, entry.record);
+    const drafted = draft(entry.call, body, subject, this.origin(entry.enteredAt));
+    const corrected = { ...entry, ...drafted, id: newId(), refusal: null } as Entry;
+    await outbox.put([corrected]);
+    events.emit('saved', [corrected]);
+  }
+
+  /** Also discards the entries that depend on these. */
+  discard(entries: Entry[]): Promise<void> {
+    const { outbox } = this.parts;
+    const dependents = entries.flatMap((entry) => dependentsOf(entry, outbox.state.getState()));
+    // Dependents go first, so that an interruption cannot release them.
+    return outbox.remove([...dependents.reverse(), ...entries], { sent: false });
+  }
+
+  private linked<Type extends RecordType>(type: Type, id: string, otherwise?: Records[Type]): Records[Type] {
+    const record = this.parts.find(type, id) ?? otherwise;
+    if (!record) throw new Refusal('not_found', { status: 404 });
+    return record;
+  }
+
+  private origin(at: Instant): Origin {
+    const { owner, facility, clock } = this.parts;
+    return { staffId: owner, facility: facility(), at, now: clock.now(), linked: (type, id) => this.linked(type, id) };
+  }
+}

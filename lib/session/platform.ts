@@ -1,0 +1,17 @@
+import { newId } from '../api/newId';
+import { clock } from '../clock';
+import { vault } from '../storage';
+import { tabs } from '../storage/tabs';
+import { outboxEvents, realtimeEvents } from './events';
+import type { Platform } from './workspace';
+
+export const platform: Platform = {
+  vault,
+  tabs,
+  clock,
+  newId,
+  outboxEvents,
+  realtimeEvents,
+  openSocket: (url) => new WebSocket(url),
+  report: (error) => console.warn(error),
+};

@@ -1,0 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cipher } from './cipher';
+import { Vault } from './vault';
+
+export const vault = new Vault(AsyncStorage, cipher);
