@@ -1,4 +1,13 @@
 export const medicines = {
+  asNeededSchedule: 'As needed · {{hours}} h apart · at most {{maximum}} in 24 h',
+  reminders: {
+    title_one: '1 dose due at {{time}}',
+    title_other: '{{count}} doses due at {{time}}',
+    rooms_one: 'Room {{rooms}}',
+    rooms_other: 'Rooms {{rooms}}',
+    roomsAndMore: 'Rooms {{rooms}} and {{more}} more',
+    openForMore: 'Open the app to keep getting reminders.',
+  },
   errors: {
     no_dose_times: 'Choose at least one time of day',
     as_needed_has_times: 'An as-needed medicine has no fixed times or days',
