@@ -1,5 +1,6 @@
 import { newId } from '../api/newId';
 import { clock } from '../clock';
+import { reportFault } from '../crashReports';
 import { vault } from '../storage';
 import { tabs } from '../storage/tabs';
 import { outboxEvents, realtimeEvents } from './events';
@@ -13,5 +14,5 @@ export const platform: Platform = {
   outboxEvents,
   realtimeEvents,
   openSocket: (url) => new WebSocket(url),
-  report: (error) => console.warn(error),
+  report: reportFault,
 };

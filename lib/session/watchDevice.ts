@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { clock, clockEvents } from '../clock';
+import { watchNetwork } from '../realtime/network';
 import { outboxEvents } from './events';
 import { platform } from './platform';
 import type { Workspace } from './workspace';
@@ -24,12 +24,10 @@ interface Watchers {
 
 /** The network's and the app's comings and goings cut every wait short. */
 export function watchDevice({ workspace, onNetworkBack }: Watchers): void {
-  // Its own check of the internet would call a third party, and only the home's server matters.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   let connected = true;
-  NetInfo.addEventListener(({ isConnected }) => {
-    const returned = !connected && isConnected !== false;
-    connected = isConnected !== false;
+  watchNetwork((isConnected) => {
+    const returned = !connected && isConnected;
+    connected = isConnected;
     if (!connected) workspace()?.link.lose();
     if (!returned) return;
     workspace()?.link.wake();
