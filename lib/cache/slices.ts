@@ -41,8 +41,13 @@ const EMPTY_LIST: AnyRecord[] = [];
 
 export const emptyContents = (slice: Slice): Contents => (slice.startsWith('chart/') ? EMPTY_CHART : EMPTY_LIST);
 
+export function patientIdsOf(record: AnyRecord): string[] {
+  if ('patientIds' in record) return record.patientIds;
+  return 'patientId' in record && record.patientId ? [record.patientId] : [];
+}
+
 function slicesOf({ type, record }: Update, now: Instant): Slice[] {
-  const patientId = 'patientId' in record ? record.patientId : null;
+  const [patientId] = patientIdsOf(record);
   const slices: Slice[] = isChartType(type) ? [] : [`list/${type}`];
   if (patientId && (isChartType(type) || fallTime(record))) slices.push(`chart/${patientId}`);
   if ('takenAt' in record && record.takenAt < historyEnd(now)) slices.push(`history/${patientId}`);

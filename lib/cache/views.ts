@@ -12,6 +12,7 @@ import {
   emptyContents,
   fold,
   isChartType,
+  patientIdsOf,
   type AnyRecord,
   type Contents,
   type ListType,
@@ -35,11 +36,6 @@ function isCurrent(type: ListType, record: AnyRecord): boolean {
   if (type === 'alert') return (record as Alert).status !== 'resolved';
   if ('archived' in record) return !record.archived;
   return !('removedAt' in record && record.removedAt) && !('unpairedAt' in record && record.unpairedAt);
-}
-
-function patientsOf(record: AnyRecord): string[] {
-  if ('patientIds' in record) return record.patientIds;
-  return 'patientId' in record && record.patientId ? [record.patientId] : [];
 }
 
 function latestGlucose(readings: Reading[], listed: Reading | null): Reading | null {
@@ -83,7 +79,7 @@ export class Views {
     const visible = type === 'patient' ? null : this.visiblePatients();
     return this.memo.list(`current/${type}`, [all, visible], () =>
       all.filter((record) => {
-        const patients = patientsOf(record);
+        const patients = patientIdsOf(record);
         return isCurrent(type, record) && (!visible || patients.length === 0 || patients.some((id) => visible.has(id)));
       }),
     ) as Row<Type>[];
@@ -92,7 +88,7 @@ export class Views {
   listOf<Type extends ListType>(type: Type, patientId: string): Row<Type>[] {
     const all = this.list(type);
     return this.memo.list(`of/${type}/${patientId}`, [all], () =>
-      all.filter((record) => patientsOf(record).includes(patientId)),
+      all.filter((record) => patientIdsOf(record).includes(patientId)),
     );
   }
 

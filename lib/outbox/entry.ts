@@ -25,6 +25,8 @@ interface EntryOf<Type extends RecordType> {
   record: Records[Type];
   /** The fields that a change sets; null for a creation. */
   change: Partial<Records[Type]> | null;
+  /** Whom it is about, by name, since a refusal often means that the author may no longer look them up. */
+  patients: { name: string; room: string }[];
   enteredAt: Instant;
   /** The correction that the device's clock had at the time. */
   clockOffset: number;

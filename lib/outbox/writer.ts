@@ -7,7 +7,8 @@ import type { Records, RecordType } from '../../core/api/records';
 import { Refusal } from '../../core/api/refusal';
 import type { Instant } from '../../core/time/instants';
 import type { ServerClock } from '../api/serverClock';
-import { dependentsOf, draft, type Body, type Entry, type WriteName } from './entry';
+import { patientIdsOf } from '../cache/slices';
+import { dependentsOf, draft, type Body, type Draft, type Entry, type WriteName } from './entry';
 import type { Outbox } from './outbox';
 import type { OutboxEvents } from './sender';
 
@@ -46,7 +47,8 @@ export class Writer {
       const entries = writes.map(({ id: subjectId = '', body, current }) => {
         const id = newId();
         const subject = (type: RecordType) => this.linked(type, subjectId, current as Entry['record'] | undefined);
-        return { ...draft(name, body, subject, origin), ...common, id, place: outbox.nextPlace(id) } as Entry;
+        const drafted = draft(name, body, subject, origin);
+        return { ...drafted, ...common, id, place: outbox.nextPlace(id), patients: this.patientsIn(drafted) } as Entry;
       });
       await outbox.put(entries);
       if (entries.length > 0) events.emit('saved', entries);
@@ -75,6 +77,11 @@ export class Writer {
     const dependents = entries.flatMap((entry) => dependentsOf(entry, outbox.state.getState()));
     // Dependents go first, so that an interruption cannot release them.
     return outbox.remove([...dependents.reverse(), ...entries], { sent: false });
+  }
+
+  private patientsIn({ record }: Draft): Entry['patients'] {
+    const patients = 'dob' in record ? [record] : patientIdsOf(record).map((id) => this.parts.find('patient', id));
+    return patients.flatMap((patient) => (patient ? [{ name: patient.name, room: patient.room }] : []));
   }
 
   private linked<Type extends RecordType>(type: Type, id: string, otherwise?: Records[Type]): Records[Type] {

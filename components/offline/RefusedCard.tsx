@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { describeProblem } from '../../core/api/refusal';
+import { recordNow } from '../../lib/cache';
+import { useNow } from '../../lib/clock';
+import { discardEntries, retryEntries, useOutbox, type Entry } from '../../lib/outbox';
+import { dependentsOf } from '../../lib/outbox/entry';
+import { useWording } from '../../lib/wording';
+import { attempt, Banner, Button, Card, confirm, Text } from '../kit';
+import { detailsOf, kindOf, patientsOf, summaryOf, type Lot, type NameOf } from './describeEntry';
+import { correctableFields } from './entryFields';
+
+const MOST_LISTED = 5;
+
+const nameOf: NameOf = (type, id) => recordNow(type, id)?.name;
+
+function EntryLines({ entries, line }: { entries: Entry[]; line: (entry: Entry) => string[] }): ReactNode {
+  const { t } = useWording();
+  const lines = entries.slice(0, MOST_LISTED).map((entry) => line(entry).filter(Boolean).join(' · '));
+  if (entries.length > MOST_LISTED) lines.push(t('offline.notSaved.andMore', { count: entries.length - MOST_LISTED }));
+  return (
+    <Text size="caption" color="muted">
+      {lines.join('\n')}
+    </Text>
+  );
+}
+
+export function RefusedCard({ lot, onCorrect }: { lot: Lot; onCorrect: (entry: Entry) => void }): ReactNode {
+  const wording = useWording();
+  const { t, moment } = wording;
+  const now = useNow();
+  const [entry] = lot;
+  const held = dependentsOf(entry, useOutbox());
+  const kind = kindOf(entry, wording);
+  const summary =
+    lot.length > 1 ? t('offline.notSaved.meterReadings', { count: lot.length }) : summaryOf(entry, wording, nameOf);
+  const patients = patientsOf(entry, wording);
+  const canCorrect = correctableFields(entry, wording).length > 0;
+  const named = (label: string): { label: string; spokenLabel: string } => ({
+    label,
+    spokenLabel: t('offline.notSaved.action', { action: label, entry: summary || kind }),
+  });
+
+  async function discard(): Promise<void> {
+    const agreed = await confirm({
+      title: t('offline.notSaved.discardTitle', { count: lot.length + held.length }),
+      message: [held.length > 0 && t('offline.notSaved.discardHeld'), t('offline.notSaved.discardMessage')]
+        .filter(Boolean)
+        .join(' '),
+      confirmLabel: t('offline.notSaved.discard'),
+      danger: true,
+    });
+    if (agreed) await attempt(() => discardEntries(lot), t('offline.notSaved.discarded'));
+  }
+
+  return (
+    <Card>
+      <View className="gap-0.5">
+        <Text size="caption" color="muted">
+          {`${kind} · ${moment(entry.enteredAt, now)}`}
+        </Text>
+        <Text size="lead" bold>
+          {summary || patients}
+        </Text>
+        {summary && patients ? <Text>{patients}</Text> : null}
+        <EntryLines
+          entries={lot}
+          line={(listed) => [lot.length > 1 ? summaryOf(listed, wording, nameOf) : '', ...detailsOf(listed, wording)]}
+        />
+      </View>
+      {entry.refusal && <Banner tone="danger" message={describeProblem(entry.refusal, t)} />}
+      {held.length > 0 && (
+        <View className="gap-0.5">
+          <Text size="caption" bold>
+            {t('offline.notSaved.held', { count: held.length })}
+          </Text>
+          <EntryLines entries={held} line={(later) => [kindOf(later, wording), summaryOf(later, wording, nameOf)]} />
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {canCorrect && (
+          <Button compact className="grow" {...named(t('offline.notSaved.correct'))} onPress={() => onCorrect(entry)} />
+        )}
+        <Button
+          compact
+          className="grow"
+          variant={canCorrect ? 'soft' : 'primary'}
+          {...named(t('common.retry'))}
+          onPress={() => attempt(() => retryEntries(lot), t('offline.notSaved.queued'))}
+        />
+        <Button
+          compact
+          className="grow"
+          variant="quietDanger"
+          {...named(t('offline.notSaved.discard'))}
+          onPress={discard}
+        />
+      </View>
+    </Card>
+  );
+}
