@@ -51,8 +51,19 @@ export const accountCalls = {
     access: 'public',
     answer: answers<SignedIn>(),
   }),
-  signOut: defineCall({ method: 'POST', path: '/auth/sign-out', summary: 'End this token', access: 'account' }),
-  me: defineCall({ method: 'GET', path: '/me', summary: 'The caller', access: 'account', answer: answers<Me>() }),
+  signOut: defineCall({
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End this token',
+    access: 'accountOrStation',
+  }),
+  me: defineCall({
+    method: 'GET',
+    path: '/me',
+    summary: 'The caller',
+    access: 'accountOrStation',
+    answer: answers<Me>(),
+  }),
   setPassword: defineCall({
     method: 'PUT',
     path: '/me/password',
@@ -84,8 +95,12 @@ export const accountCalls = {
         lowProtocol: field.noteOrBlank,
       })
       .partial(),
-    apply: ({ defaultLimits, ...fields }, facility) => ({
+    apply: ({ defaultLimits, ...fields }, facility, { now }) => ({
       ...fields,
+      ...(fields.timeZone &&
+        fields.timeZone !== facility.timeZone && {
+          formerZones: [...facility.formerZones, { timeZone: facility.timeZone, until: now }],
+        }),
       ...(defaultLimits && { defaultLimits: { ...facility.defaultLimits, ...defaultLimits } }),
     }),
   }),

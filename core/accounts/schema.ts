@@ -9,6 +9,8 @@ export interface Facility extends UnitChoice {
   id: string;
   name: string;
   timeZone: string;
+  /** Doses that fell due under an earlier zone keep their times. */
+  formerZones: { timeZone: string; until: Instant }[];
   defaultLimits: Limits;
   /** The facility's own instructions for a low glucose. */
   lowProtocol: string;

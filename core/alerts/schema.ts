@@ -61,3 +61,13 @@ export interface Alert {
   note: string | null;
   resolution: Resolution | null;
 }
+
+/** What a rule knows about an alert that it calls for. */
+export interface AlertDraft {
+  kind: AlertKind;
+  facts: AlertFacts;
+  sourceId: string | null;
+  urgent?: boolean;
+  /** Too old on arrival to escalate. */
+  stale?: boolean;
+}

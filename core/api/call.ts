@@ -5,9 +5,9 @@ import type { Records, RecordType } from './records';
 
 /**
  * Who may call. `account` is a signed-in address, with or without a facility;
- * `staffOrStation` also admits a station's token; `wearable` is a device's secret.
+ * `…OrStation` also admits a station's token; `wearable` is a device's secret.
  */
-export type Access = 'public' | 'account' | 'staff' | 'admin' | 'staffOrStation' | 'wearable';
+export type Access = 'public' | 'account' | 'accountOrStation' | 'staff' | 'admin' | 'staffOrStation' | 'wearable';
 
 /** One API call, declared once for the server's route, the app's client and the OpenAPI document. */
 export interface Call {
@@ -43,6 +43,11 @@ export const defineCall = <const C extends Call>(call: C): C => call;
 /** The request header in which the outbox says when an entry was made. */
 export const ENTERED_AT_HEADER = 'entered-at';
 
+/** The answer header that carries the server's clock. */
+export const SERVER_TIME_HEADER = 'server-time';
+
+export const pathOf = (call: Call, id = ''): string => call.path.replace(':id', encodeURIComponent(id));
+
 /** The circumstances of a write. The app and the server each supply their own, and so build the same record. */
 export interface Origin {
   staffId: string;
@@ -54,8 +59,15 @@ export interface Origin {
   linked: <Type extends RecordType>(type: Type, id: string) => Records[Type];
 }
 
+interface StaffCall extends Call {
+  access: 'staff' | 'admin';
+}
+
 /** A care record's creation. `build` may throw a `Refusal`. */
-export interface CreateCall<Type extends RecordType = RecordType, Body extends z.ZodType = z.ZodType> extends Call {
+export interface CreateCall<
+  Type extends RecordType = RecordType,
+  Body extends z.ZodType = z.ZodType,
+> extends StaffCall {
   creates: Type;
   body: Body;
   build(input: z.output<Body>, origin: Origin): Records[Type];
@@ -63,14 +75,17 @@ export interface CreateCall<Type extends RecordType = RecordType, Body extends z
 }
 
 /** A care record's change. `apply` gives only the fields that change, and may throw a `Refusal`. */
-export interface ChangeCall<Type extends RecordType = RecordType, Body extends z.ZodType = z.ZodType> extends Call {
+export interface ChangeCall<
+  Type extends RecordType = RecordType,
+  Body extends z.ZodType = z.ZodType,
+> extends StaffCall {
   subject: Type;
   body: Body;
   apply(input: z.output<Body>, current: Records[Type], origin: Origin): Partial<Records[Type]>;
   answer?: Records[Type];
 }
 
-type StaffByDefault<C extends Call> = Omit<C, 'access'> & { access?: Access };
+type StaffByDefault<C extends Call> = Omit<C, 'access'> & { access?: StaffCall['access'] };
 
 export const defineCreate = <Type extends RecordType, Body extends z.ZodType>(
   call: Omit<StaffByDefault<CreateCall<Type, Body>>, 'method'>,
@@ -80,7 +95,7 @@ export const defineChange = <Type extends RecordType, Body extends z.ZodType>(
   call: StaffByDefault<ChangeCall<Type, Body>>,
 ): ChangeCall<Type, Body> => ({ access: 'staff', ...call });
 
-export interface ListCall<Type extends RecordType = RecordType> extends Call {
+export interface ListCall<Type extends RecordType = RecordType> extends StaffCall {
   lists: Type;
   answer?: Page<Records[Type]>;
 }

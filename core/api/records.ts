@@ -7,6 +7,7 @@ import type { CareEvent } from '../events/schema';
 import type { InsightMark } from '../insights/schema';
 import type { DoseMark, Medication } from '../medicines/schema';
 import type { Patient } from '../patients/schema';
+import type { Instant } from '../time/instants';
 import type { Reading } from '../vitals/schema';
 
 /** Each key is the record's table, its realtime event and its place in the app's cache. */
@@ -60,7 +61,8 @@ export function referencesIn(input: unknown): Reference[] {
 export type RealtimeMessage =
   | { [Type in RecordType]: { type: Type; data: Records[Type] } }[RecordType]
   | { type: 'fall'; data: Alert }
-  | { type: 'scope' | 'ready' | 'pong' };
+  | { type: 'scope' }
+  | { type: 'ready' | 'pong'; now: Instant };
 
 /** The close code of a socket whose token is missing, false or ended. */
 export const SOCKET_SIGNED_OUT = 4401;

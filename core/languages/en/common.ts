@@ -32,9 +32,6 @@ export const common = {
   mail: {
     codeSubject: 'Your Diabetes Care sign-in code',
     codeBody: 'Your sign-in code is {{code}}. It works once, for 10 minutes.',
-    invitationSubject: 'You are invited to Diabetes Care',
-    invitationBody:
-      '{{admin}} has added you to {{facility}}. Open the Diabetes Care app and sign in with this address.',
   },
   errors: {
     required: 'This is needed',

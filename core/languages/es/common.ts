@@ -34,9 +34,6 @@ export const common: typeof english = {
   mail: {
     codeSubject: 'Su código de acceso a Diabetes Care',
     codeBody: 'Su código de acceso es {{code}}. Sirve una sola vez, durante 10 minutos.',
-    invitationSubject: 'Le han invitado a Diabetes Care',
-    invitationBody:
-      '{{admin}} le ha añadido a {{facility}}. Abra la aplicación Diabetes Care y acceda con esta dirección.',
   },
   errors: {
     required: 'Este dato es necesario',

@@ -1,0 +1,47 @@
+import { calls } from '../../core/api/calls';
+import { Refusal } from '../../core/api/refusal';
+import { findStaff } from '../access/actors';
+import { endTokens } from '../access/tokens';
+import { onChange, onCreate, onList } from '../http/recordRoutes';
+import { onRequest, onWrite, type Route } from '../http/route';
+import { storeCode } from './codes';
+import { hasPassword } from './passwords';
+
+export const staffRoutes: Route[] = [
+  onList(calls.listStaff),
+
+  onCreate(calls.inviteStaff, {
+    async before(staff, { db }) {
+      if (await findStaff(db, staff.authSubject)) throw new Refusal('email_taken', { status: 409, field: 'email' });
+      return staff;
+    },
+  }),
+
+  onChange(calls.editStaff, {
+    async after(staff, previous, { gate, write }) {
+      const admins = await gate.list('staff', (query) => query.where('role', '=', 'admin').where('active', '=', true));
+      if (!admins.length) throw new Refusal('last_admin', { status: 409 });
+      if (!staff.active) await endTokens(write, 'holder', staff.authSubject);
+      if (staff.role !== previous.role) {
+        write.notices.push({ about: 'scope', facilityId: staff.facilityId, staffIds: [staff.id] });
+      }
+    },
+  }),
+
+  onRequest(calls.issueCode, async ({ actor, subject: colleague, db }, { commit, mail, newCode }) => {
+    if (mail.codesGoTo === 'email') throw new Refusal('codes_are_mailed', { status: 409 });
+    if (await hasPassword(db, colleague.authSubject)) throw new Refusal('has_password', { status: 409 });
+    const code = newCode();
+    await commit(actor.staff.id, async (write) => {
+      await storeCode(write, colleague.authSubject, code);
+      write.audit('issue sign-in code', 'staff', colleague.id);
+    });
+    return { code };
+  }),
+
+  onWrite(calls.resetPassword, async ({ subject: colleague, db, write }) => {
+    await db.deleteFrom('password').where('email', '=', colleague.authSubject).execute();
+    await endTokens(write, 'holder', colleague.authSubject);
+    write.audit('reset password', 'staff', colleague.id);
+  }),
+];

@@ -1,0 +1,3 @@
+import type { Sweep } from '../services';
+
+export const sweepAlerts: Sweep = async () => undefined;

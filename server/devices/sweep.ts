@@ -1,0 +1,3 @@
+import type { Sweep } from '../services';
+
+export const sweepDevices: Sweep = async () => undefined;

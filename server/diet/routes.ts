@@ -1,0 +1,5 @@
+import { calls } from '../../core/api/calls';
+import { onList } from '../http/recordRoutes';
+import type { Route } from '../http/route';
+
+export const dietRoutes: Route[] = [onList(calls.listDietPlans), onList(calls.listDietAssignments)];

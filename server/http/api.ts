@@ -1,0 +1,80 @@
+import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { ENTERED_AT_HEADER, SERVER_TIME_HEADER } from '../../core/api/call';
+import * as field from '../../core/api/fields';
+import { accept } from '../../core/api/refusal';
+import { i18n, languageFor, LANGUAGES, type Language } from '../../core/languages';
+import { admit } from '../access/actors';
+import { notFound } from '../access/gate';
+import type { Hub } from '../realtime/hub';
+import { serveSocket } from '../realtime/socket';
+import { ROUTES } from '../routes';
+import type { Services } from '../services';
+import { refusalFor, toApiError } from './errors';
+import { createRateLimits } from './rateLimits';
+import type { Admitted } from './route';
+
+const MAX_SOCKET_MESSAGE_BYTES = 1024;
+const headers = z.object({ 'idempotency-key': field.id.optional(), [ENTERED_AT_HEADER]: field.instant.optional() });
+const translators = Object.fromEntries(LANGUAGES.map((language) => [language, i18n.getFixedT(language)]));
+
+function readerOf(request: FastifyRequest): Pick<Admitted, 'language' | 't'> {
+  const language: Language = languageFor(request.headers['accept-language']);
+  return { language, t: translators[language] as Admitted['t'] };
+}
+
+const bearerOf = (request: FastifyRequest): string | undefined =>
+  /^bearer +(\S+)/i.exec(request.headers.authorization ?? '')?.[1];
+
+/** Every route is registered here, from `ROUTES`, behind `admit`. */
+export async function serveApi(
+  app: FastifyInstance,
+  { services, hub }: { services: Services; hub: Hub },
+): Promise<void> {
+  await app.register(rateLimit, { global: false });
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  const countRequest = createRateLimits(app);
+
+  // Clients send a JSON content type with no body for calls that take none.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text ? parseJson(request, text, done) : done(null, undefined),
+  );
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+    reply.header(SERVER_TIME_HEADER, services.now());
+    done(null, payload);
+  });
+  app.setErrorHandler((error, request, reply) => {
+    const refusal = refusalFor(error, `${request.method} ${request.routeOptions.url}`);
+    return reply.status(refusal.status).send({ error: toApiError(refusal, readerOf(request).t) });
+  });
+  app.all('/*', () => Promise.reject(notFound()));
+
+  app.get('/realtime', { websocket: true }, (socket) => serveSocket(socket, hub, services));
+
+  for (const { call, handle } of ROUTES) {
+    app.route<{ Params: { id?: string } }>({
+      method: call.method,
+      url: call.path,
+      async handler(request) {
+        const actor = await admit(call.access, bearerOf(request), services);
+        const { 'idempotency-key': idempotencyKey, [ENTERED_AT_HEADER]: enteredAt } = accept(headers, request.headers);
+        const admitted: Admitted = {
+          actor,
+          id: request.params.id,
+          body: call.body && accept(call.body, request.body ?? {}),
+          query: call.query && accept(call.query, request.query),
+          idempotencyKey,
+          enteredAt,
+          request,
+          ...readerOf(request),
+        };
+        await countRequest(call, admitted);
+        return (await handle(admitted, services)) ?? {};
+      },
+    });
+  }
+}

@@ -1,0 +1,108 @@
+import type { FastifyRequest } from 'fastify';
+import type { TFunction } from 'i18next';
+import type { AnswerOf, BodyOf, Call, Origin, QueryOf, SubjectOf } from '../../core/api/call';
+import * as field from '../../core/api/fields';
+import { referencesIn } from '../../core/api/records';
+import type { Language } from '../../core/languages';
+import type { Instant } from '../../core/time/instants';
+import { actorIdOf, type Actor, type ActorFor, type StaffActor, type Viewer } from '../access/actors';
+import { Gate, notFound } from '../access/gate';
+import { isFacilityWide } from '../access/visibility';
+import { claimKey } from '../database/queries';
+import type { Database } from '../database/schema';
+import type { Services } from '../services';
+import type { Write } from '../writes/write';
+
+/** A request whose caller was admitted and whose input passed the call's schemas. */
+export interface Admitted {
+  actor: Actor | undefined;
+  id: string | undefined;
+  body: unknown;
+  query: unknown;
+  idempotencyKey: string | undefined;
+  enteredAt: Instant | undefined;
+  language: Language;
+  t: TFunction;
+  request: FastifyRequest;
+}
+
+export interface Route {
+  call: Call;
+  handle: (request: Admitted, services: Services) => Promise<unknown>;
+}
+
+type ForViewer<C extends Call, Value> = ActorFor[C['access']] extends Viewer ? Value : undefined;
+
+/** `subject` and every record that the body or query names in a `REFERENCES` field have passed the gate. */
+export interface Context<C extends Call> extends Pick<Admitted, 'language' | 't' | 'request'> {
+  actor: ActorFor[C['access']];
+  body: BodyOf<C>;
+  query: QueryOf<C>;
+  subject: SubjectOf<C>;
+  gate: ForViewer<C, Gate>;
+  db: Database;
+  now: Instant;
+}
+
+export interface WriteContext<C extends Call> extends Context<C> {
+  write: Write;
+  origin: ActorFor[C['access']] extends StaffActor ? Origin : Origin | undefined;
+}
+
+async function passGate(
+  call: Call,
+  admitted: Admitted,
+  db: Database,
+  write?: Write,
+): Promise<{ gate?: Gate; subject?: unknown }> {
+  const { actor, id, body, query } = admitted;
+  const references = [...referencesIn(body), ...referencesIn(query)];
+  if (actor?.kind !== 'staff' && actor?.kind !== 'station') {
+    if (call.subject || references.length) throw notFound();
+    return {};
+  }
+  const gate = new Gate(actor, db, write, call.acceptedLate);
+  if (call.subject && isFacilityWide(call.subject)) await write?.lockFacility(actor.facility.id);
+  const subject = call.subject && (await gate.open(call.subject, field.id.safeParse(id).data ?? ''));
+  for (const reference of references) await gate.open(reference.type, reference.id);
+  return { gate, subject };
+}
+
+type Answer<C extends Call> = Promise<'answer' extends keyof C ? AnswerOf<C> : unknown>;
+
+/** A handler outside any transaction: a read, or work such as hashing and mail that then calls `services.commit`. */
+export const onRequest = <C extends Call>(
+  call: C,
+  handler: (context: Context<C>, services: Services) => Answer<C>,
+): Route => ({
+  call,
+  async handle(admitted, services) {
+    const passed = await passGate(call, admitted, services.db);
+    return handler({ ...admitted, ...passed, db: services.db, now: services.now() } as unknown as Context<C>, services);
+  },
+});
+
+function originOf({ actor, enteredAt }: Admitted, gate: Gate | undefined, now: Instant): Origin | undefined {
+  if (actor?.kind !== 'staff' || !gate) return undefined;
+  const at = enteredAt && enteredAt < now ? enteredAt : now;
+  return { staffId: actor.staff.id, facility: actor.facility, at, now, linked: gate.linked };
+}
+
+/** A handler inside one transaction. A repeated `Idempotency-Key` skips it and answers with the subject as it now is. */
+export const onWrite = <C extends Call>(call: C, handler: (context: WriteContext<C>) => Answer<C>): Route => ({
+  call,
+  handle(admitted, { commit }) {
+    const actorId = actorIdOf(admitted.actor);
+    // A create is known by its id.
+    const key = 'creates' in call ? undefined : admitted.idempotencyKey;
+    return commit(actorId, async (write) => {
+      const { db, now } = write;
+      const { gate, subject } = await passGate(call, admitted, db, write);
+      if (key && call.subject && !(await claimKey(db, `request ${actorId} ${key}`))) {
+        return gate?.view(call.subject, subject as never);
+      }
+      const origin = originOf(admitted, gate, now);
+      return handler({ ...admitted, gate, subject, db, now, write, origin } as unknown as WriteContext<C>);
+    });
+  },
+});

@@ -1,0 +1,3 @@
+import type { Sweep } from '../services';
+
+export const sweepDoses: Sweep = async () => undefined;

@@ -1,0 +1,99 @@
+import { calls } from '../../core/api/calls';
+import { accept, Refusal } from '../../core/api/refusal';
+import type { BatchOutcome } from '../../core/vitals/calls';
+import type { Reading } from '../../core/vitals/schema';
+import { summariseGlucose } from '../../core/vitals/statistics';
+import { METRICS } from '../../core/vitals/units';
+import { notFound } from '../access/gate';
+import { seesPatient } from '../access/visibility';
+import { resolveAlerts } from '../alerts/resolve';
+import { toApiError } from '../http/errors';
+import { newestFirst } from '../http/paging';
+import { onChange, type RecordContext } from '../http/recordRoutes';
+import { onRequest, onWrite, type Route } from '../http/route';
+import { readingsOf } from './queries';
+import { storeReadings, type Receipt } from './store';
+
+const pages = newestFirst('takenAt', 1000);
+
+const newerFirst = (a: Reading, b: Reading): number =>
+  (a.takenAt === b.takenAt ? a.id < b.id : a.takenAt < b.takenAt) ? 1 : -1;
+
+/** A row of a batch passes the same schema, gate and rule as a single reading. */
+async function admitRows(rows: unknown[], { gate, origin }: RecordContext): Promise<(Reading | Refusal)[]> {
+  const opened = new Set<string>();
+  const admitted: (Reading | Refusal)[] = [];
+  for (const row of rows) {
+    try {
+      const input = accept(calls.addReading.body, row);
+      if (!opened.has(input.patientId)) opened.add((await gate.open('patient', input.patientId)).id);
+      admitted.push(calls.addReading.build(input, origin));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      admitted.push(error);
+    }
+  }
+  return admitted;
+}
+
+function idOf(row: unknown): string | null {
+  const id = (row as { id?: unknown } | null)?.id;
+  return typeof id === 'string' ? id : null;
+}
+
+export const readingRoutes: Route[] = [
+  onWrite(calls.addReading, async (context) => {
+    const reading = calls.addReading.build(context.body, context.origin);
+    const receipt = (await storeReadings([reading], context)).get(reading) as Receipt;
+    if ('refusal' in receipt) throw receipt.refusal;
+    return receipt.record;
+  }),
+
+  onWrite(calls.addReadings, async (context) => {
+    const rows = await admitRows(context.body.items, context);
+    const receipts = await storeReadings(
+      rows.filter((row): row is Reading => !(row instanceof Refusal)),
+      context,
+    );
+    const items = rows.map((row, index): BatchOutcome => {
+      const id = idOf(context.body.items[index]);
+      const receipt: Receipt =
+        row instanceof Refusal ? { outcome: 'refused', refusal: row } : (receipts.get(row) as Receipt);
+      const { outcome } = receipt;
+      return 'refusal' in receipt ? { id, outcome, error: toApiError(receipt.refusal, context.t) } : { id, outcome };
+    });
+    return { items };
+  }),
+
+  onChange(calls.retractReading, {
+    async before(fields, reading, { actor, gate }) {
+      const formerCaretaker = !seesPatient(actor, await gate.open('patient', reading.patientId));
+      if (formerCaretaker && reading.enteredBy !== actor.staff.id) throw notFound();
+      return fields;
+    },
+    after: ({ id, patientId }, _, { write }) => resolveAlerts(write, { patientId, sourceId: id }, 'entered_in_error'),
+  }),
+
+  // One query per metric follows the index, where one over all three would sort the patient's whole history.
+  onRequest(calls.listReadings, async ({ subject, db, query: { metric, from, to, after } }) => {
+    const found: Reading[][] = [];
+    for (const each of metric ? [metric] : METRICS) {
+      let query = readingsOf(db, subject.id, each);
+      if (from) query = query.where('takenAt', '>=', from);
+      if (to) query = query.where('takenAt', '<', to);
+      found.push(await pages.select(query, after).execute());
+    }
+    return pages.pageOf(found.flat().sort(newerFirst));
+  }),
+
+  onRequest(calls.summarise, async ({ subject, db, query: { from, to } }) => {
+    const rows = await readingsOf(db, subject.id, 'glucose')
+      .clearSelect()
+      .select('value1')
+      .where('takenAt', '>=', from)
+      .where('takenAt', '<', to)
+      .where('retractedAt', 'is', null)
+      .execute();
+    return { glucose: summariseGlucose(rows.map(({ value1 }) => value1)) };
+  }),
+];

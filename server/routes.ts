@@ -1,0 +1,30 @@
+import { facilityRoutes } from './accounts/facilityRoutes';
+import { signInRoutes } from './accounts/signInRoutes';
+import { staffRoutes } from './accounts/staffRoutes';
+import { alertRoutes } from './alerts/routes';
+import { allergyRoutes } from './allergies/routes';
+import { deviceRoutes } from './devices/routes';
+import { dietRoutes } from './diet/routes';
+import { eventRoutes } from './events/routes';
+import type { Route } from './http/route';
+import { insightRoutes } from './insights/routes';
+import { medicineRoutes } from './medicines/routes';
+import { operationRoutes } from './operations/routes';
+import { patientRoutes } from './patients/routes';
+import { readingRoutes } from './readings/routes';
+
+export const ROUTES: Route[] = [
+  ...operationRoutes,
+  ...signInRoutes,
+  ...facilityRoutes,
+  ...staffRoutes,
+  ...patientRoutes,
+  ...readingRoutes,
+  ...alertRoutes,
+  ...allergyRoutes,
+  ...medicineRoutes,
+  ...deviceRoutes,
+  ...dietRoutes,
+  ...eventRoutes,
+  ...insightRoutes,
+];
