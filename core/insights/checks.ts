@@ -1,0 +1,63 @@
+import { DAY, HOUR } from '../time/instants';
+import { zoneOffset } from '../time/zones';
+import { breachesOf, type Limits } from '../vitals/limits';
+import type { Direction, Reading } from '../vitals/schema';
+
+/** One occasion of measuring, on the facility's clock. */
+export interface Check extends Record<Direction, boolean> {
+  reading: Reading;
+  epochMs: number;
+  wallMs: number;
+  /** Days since 1970. */
+  day: number;
+  hour: number;
+}
+
+const ONE_OCCASION = HOUR;
+
+export const isPast = (direction: Direction, reading: Reading, limits: Limits): boolean =>
+  breachesOf(reading, limits).some((breach) => breach.direction === direction);
+
+/**
+ * Readings in time order, reduced to one per occasion, so that a low and its rechecks count once: the first low
+ * if there is one, else the first reading. Those from an untrusted clock are left out.
+ */
+export function checksOf(readings: readonly Reading[], limits: Limits, timeZone: string): Check[] {
+  const checks: Check[] = [];
+  for (const reading of readings) {
+    if (reading.timeUncertain) continue;
+    const epochMs = Date.parse(reading.takenAt);
+    const low = isPast('low', reading, limits);
+    const previous = checks.at(-1);
+    if (previous && epochMs - previous.epochMs < ONE_OCCASION) {
+      if (previous.low || !low) continue;
+      checks.pop();
+    }
+    const wallMs = epochMs + zoneOffset(epochMs, timeZone);
+    const [day, hour] = [Math.floor(wallMs / DAY), Math.floor((wallMs % DAY) / HOUR)];
+    checks.push({ reading, epochMs, wallMs, day, hour, low, high: isPast('high', reading, limits) });
+  }
+  return checks;
+}
+
+const TOP_SHARE = 0.4;
+const ROUND_FIGURE = 10;
+
+/**
+ * The glucose above which a check stands out for this patient: their limit, or where most checks are above that,
+ * the level that only the top 40% pass. Otherwise no pattern could show in someone who is always high.
+ */
+export function standingOutAbove(checks: readonly Check[], limits: Limits): number {
+  const values = checks.map(({ reading }) => reading.value1).sort((a, b) => b - a);
+  const usual = values[Math.floor(values.length * TOP_SHARE)] ?? 0;
+  return Math.max(limits.glucose.high, Math.ceil(usual / ROUND_FIGURE) * ROUND_FIGURE);
+}
+
+const PARTS_OF_DAY_START = [5, 10, 15, 20];
+
+/** 0 is the morning, 1 midday, 2 the afternoon and 3 the night. */
+export const partOfDay = ({ hour }: Check): number => (PARTS_OF_DAY_START.filter((start) => hour >= start).length + 3) % 4;
+
+export const daysOf = (checks: readonly Check[]): number => new Set(checks.map(({ day }) => day)).size;
+
+export const readingsOf = (checks: readonly Check[]): Reading[] => checks.map(({ reading }) => reading);
