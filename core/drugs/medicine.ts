@@ -17,6 +17,8 @@ export const isInsulin = (medicine: Named): boolean => isInClass(medicine, 'insu
 /** Insulin, and the tablets that make the body release it: sulfonylureas and glinides. */
 export const canCauseLows = (medicine: Named): boolean => isInClass(medicine, 'causesLows');
 
+export const lowersGlucose = (medicine: Named): boolean => isInClass(medicine, 'diabetesMedicines');
+
 export function sharedIngredients(first: Named, second: Named): string[] {
   const { ingredients } = identifyMedicine(second);
   return identifyMedicine(first).ingredients.filter((ingredient) => ingredients.includes(ingredient));
