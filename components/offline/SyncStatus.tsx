@@ -2,10 +2,10 @@ import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../lib/clock';
-import { useOutbox } from '../../lib/outbox';
+import { discardUnreadable, useOutbox } from '../../lib/outbox';
 import { useConnection, useCurrentAt } from '../../lib/realtime';
 import { useWording } from '../../lib/wording';
-import { Banner, ProgressBar, Text } from '../kit';
+import { attempt, Banner, confirm, ProgressBar, Text } from '../kit';
 import { useLasting } from './useLasting';
 
 const NOT_SAVED_PATH = '/not-saved';
@@ -48,6 +48,19 @@ function Sending(): ReactNode {
   );
 }
 
+function Unreadable({ count }: { count: number }): ReactNode {
+  const { t } = useWording();
+  const label = t('offline.notSaved.discard');
+  async function discard(): Promise<void> {
+    const title = t('offline.notSaved.discardTitle', { count });
+    const message = t('offline.notSaved.discardMessage');
+    if (await confirm({ title, message, confirmLabel: label, danger: true })) await attempt(discardUnreadable);
+  }
+  return (
+    <Banner tone="danger" message={t('offline.status.unreadable', { count })} action={{ label, onPress: discard }} />
+  );
+}
+
 /** Absent while the app is connected and everything is sent. */
 export function SyncStatus(): ReactNode {
   const { t } = useWording();
@@ -58,7 +71,7 @@ export function SyncStatus(): ReactNode {
   const notSaved = usePathname() === NOT_SAVED_PATH ? 0 : refused.length + held.length;
   const outOfContact = state === 'offline' || slowToConnect;
   const sending = waiting.length > 0 && (slowToSend || stalled) && (!outOfContact || (sent > 0 && !stalled));
-  if (!outOfContact && !sending && notSaved + unreadable === 0) return null;
+  if (!outOfContact && !sending && notSaved + unreadable.length === 0) return null;
   return (
     <View className="gap-2 px-4 pb-2">
       {sending && <Sending />}
@@ -70,7 +83,7 @@ export function SyncStatus(): ReactNode {
           action={{ label: t('offline.status.review'), onPress: () => router.push(NOT_SAVED_PATH) }}
         />
       )}
-      {unreadable > 0 && <Banner tone="danger" message={t('offline.status.unreadable', { count: unreadable })} />}
+      {unreadable.length > 0 && <Unreadable count={unreadable.length} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
 import type { AnswerOf, BodyInputOf, Call, Page, QueryOf } from '../../core/api/call';
 import { calls, type CallName, type Calls } from '../../core/api/calls';
-import { Refusal, type ApiError } from '../../core/api/refusal';
+import { Refusal, type ApiError, type Problem } from '../../core/api/refusal';
 import { i18n } from '../../core/languages';
 import { SECOND } from '../../core/time/instants';
 import type { ServerClock } from './serverClock';
@@ -35,9 +35,16 @@ export type AnyRequest = <Result>(
 
 const unreachable = (): Refusal => new Refusal('unreachable', { status: NO_ANSWER });
 
+/** A newer server may refuse with a code for which this app has no words. */
+export const readable = ({ code, field, values, message }: ApiError): Problem =>
+  i18n.exists(`errors.${code}`) ? { code, field, values } : { code: 'in_server_words', field, values: { message } };
+
 function answerOf({ status, data, headers }: AxiosResponse<{ error?: ApiError } | undefined>): unknown {
   const error = data?.error;
-  if (status >= 400 && error?.code) throw new Refusal(error.code, { ...error, status });
+  if (status >= 400 && error?.code) {
+    const { code, field, values } = readable(error);
+    throw new Refusal(code, { field, values, status });
+  }
   // A Wi-Fi sign-in page or a proxy can answer with any status, and must never pass for the server.
   if (status >= 300 || !headers['server-time']) throw unreachable();
   return data;

@@ -16,7 +16,7 @@ export interface Cached {
 
 export interface CacheParts {
   shelf: Shelf;
-  fetch: (slice: Slice) => Promise<Contents>;
+  fetch: (slice: Slice, signal: AbortSignal) => Promise<Contents>;
   now: () => Instant;
   report: (error: unknown) => void;
 }
@@ -33,6 +33,7 @@ export class Cache {
   private readonly restoring = new Map<Slice, Promise<void>>();
   private readonly unstored = new Set<Slice>();
   private storeTimer?: ReturnType<typeof setTimeout>;
+  private fetches = new AbortController();
   private closed = false;
 
   constructor(private readonly parts: CacheParts) {
@@ -60,8 +61,8 @@ export class Cache {
   }
 
   get slices(): Slice[] {
-    const hashes = this.queries.getQueryCache().getAll();
-    return hashes
+    const queries = this.queries.getQueryCache().getAll();
+    return queries
       .map(({ queryHash }) => queryHash)
       .filter((hash): hash is Slice => /^(list|chart|history)\//.test(hash));
   }
@@ -90,7 +91,7 @@ export class Cache {
       this.meanwhile.fetch.set(slice, missed);
       const fetchedAt = this.parts.now();
       try {
-        return { contents: fold(await this.parts.fetch(slice), missed), fetchedAt };
+        return { contents: fold(await this.parts.fetch(slice, this.fetches.signal), missed), fetchedAt };
       } finally {
         if (this.meanwhile.fetch.get(slice) === missed) this.meanwhile.fetch.delete(slice);
       }
@@ -110,16 +111,19 @@ export class Cache {
     }
   }
 
-  /** Gives the slices that changed. */
-  receive(updates: Update[]): Slice[] {
-    const grouped = bySlice(updates, this.parts.now());
-    for (const [slice, news] of grouped) {
+  /** A fetch over a connection that has since been lost may hang for long. */
+  abandonFetches(): void {
+    this.fetches.abort();
+    this.fetches = new AbortController();
+  }
+
+  receive(updates: Update[]): void {
+    for (const [slice, news] of bySlice(updates, this.parts.now())) {
       for (const reads of Object.values(this.meanwhile)) reads.get(slice)?.push(...news);
       const { contents, fetchedAt } = this.get(slice) ?? { contents: emptyContents(slice), fetchedAt: null };
       this.set(slice, { contents: fold(contents, news), fetchedAt });
       this.storeSoon(slice);
     }
-    return [...grouped.keys()];
   }
 
   /** For a slice known to be empty, such as a new patient's chart. */
@@ -142,14 +146,18 @@ export class Cache {
       await this.restore(slice);
       const cached = this.unstored.delete(slice) ? this.get(slice) : undefined;
       if (cached?.fetchedAt) await this.parts.shelf.write(slice, cached).catch(this.parts.report);
-      if (this.unstored.size > 0) await breathe();
     }
+  }
+
+  storeAffectedBy(updates: Update[]): Promise<void> {
+    return this.store(bySlice(updates, this.parts.now()).keys());
   }
 
   async close(): Promise<void> {
     this.closed = true;
     clearTimeout(this.storeTimer);
     this.queries.clear();
+    this.abandonFetches();
     await this.parts.shelf.close();
   }
 
@@ -167,7 +175,7 @@ export class Cache {
     this.unstored.add(slice);
     if (this.closed) return;
     this.storeTimer ??= setTimeout(async () => {
-      await this.store([...this.unstored]);
+      for (const next of [...this.unstored]) await this.store([next]).then(breathe);
       this.storeTimer = undefined;
       for (const next of this.unstored) this.storeSoon(next);
     }, STORE_DELAY);

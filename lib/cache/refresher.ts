@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { Chart } from '../../core/patients/chart';
 import type { Patient } from '../../core/patients/schema';
-import { elapsed, HOUR, MINUTE, type Instant } from '../../core/time/instants';
+import { elapsed, HOUR, MINUTE, SECOND, type Instant } from '../../core/time/instants';
 import { backoff } from '../api/backoff';
 import { breathe, type Cache } from './cache';
 import { ON_DEMAND } from './queryClient';
@@ -11,6 +11,9 @@ import { partsOf, type ListType, type Slice } from './slices';
 const FETCHES_AT_ONCE = 3;
 /** More would not fit on disk. The others load when a patient is opened. */
 const MOST_HISTORIES = 150;
+const SOCKET_GRACE = 0.5 * SECOND;
+/** Keeps the data fresh behind a proxy that lets requests through and sockets not. */
+const POLL_WITHOUT_SOCKET = 30 * SECOND;
 const HISTORY_LIFE = { ahead: 12 * HOUR, onScreen: 5 * MINUTE };
 
 export interface RefresherParts {
@@ -37,6 +40,11 @@ export class Refresher {
 
   constructor(private readonly parts: RefresherParts) {}
 
+  /** The socket's `ready` starts a refresh. This one covers a socket that is slow to get there. */
+  start(): void {
+    this.refreshIn(SOCKET_GRACE);
+  }
+
   /** Resolves after the lists. A fetch under way may predate the reason for this one, so another follows it. */
   refresh(): Promise<void> {
     this.upToDate = false;
@@ -46,8 +54,8 @@ export class Refresher {
       const { cache, lists, onListsFetched } = this.parts;
       const fetched = await Promise.all(lists.map((type) => cache.fetch(`list/${type}`)));
       if (this.stopped) return;
-      if (fetched.includes(false)) this.retryLater();
-      else {
+      if (fetched.includes(false) || !this.parts.isOnline()) this.retryLater();
+      if (!fetched.includes(false)) {
         this.upToDate = this.nextLists === null;
         onListsFetched();
         this.repeatOnDemandReads();
@@ -63,7 +71,7 @@ export class Refresher {
   }
 
   fetchInTurn(slice: Slice): void {
-    void this.fewAtOnce(() => this.parts.cache.fetch(slice));
+    void this.fewAtOnce(() => this.bringForward(slice));
   }
 
   repeatOnDemandReads(): void {
@@ -87,7 +95,10 @@ export class Refresher {
     const [kind, patientId] = partsOf(slice);
     if (kind === 'history') return Math.abs(elapsed(cached.fetchedAt, this.parts.now())) > historyLife;
     const listed = this.patients.find(({ id }) => id === patientId);
-    return kind === 'chart' && (cached.contents as Chart).revision < (listed?.revision ?? 0);
+    if (kind !== 'chart' || !listed) return false;
+    const lead = (cached.contents as Chart).revision - listed.revision;
+    // A chart can be ahead of a later list only when the server has gone back to a backup.
+    return lead < 0 || (lead > 0 && cached.fetchedAt < (this.parts.cache.get('list/patient')?.fetchedAt ?? ''));
   }
 
   private async fetchAhead(round: number): Promise<void> {
@@ -103,7 +114,9 @@ export class Refresher {
     const fetchIfStale = async (slice: Slice): Promise<void> => {
       if (round !== this.round || (failed && !this.parts.isOnline())) return;
       if (!this.isStale(slice, HISTORY_LIFE.ahead)) return;
-      if (!(await cache.fetch(slice))) failed = true;
+      // The first may only join a fetch that began before the latest change.
+      const fetched = await cache.fetch(slice);
+      if (!fetched || (this.isStale(slice, HISTORY_LIFE.ahead) && !(await cache.fetch(slice)))) failed = true;
       await breathe();
     };
     await Promise.all([...charts, ...histories].map((slice) => this.fewAtOnce(fetchIfStale, slice)));
@@ -112,9 +125,12 @@ export class Refresher {
     else if (this.upToDate) this.failures = 0;
   }
 
-  /** While offline, the socket's return brings the next refresh. */
   private retryLater(): void {
+    this.refreshIn(this.parts.isOnline() ? 4 * backoff(this.failures++) : POLL_WITHOUT_SOCKET);
+  }
+
+  private refreshIn(delay: number): void {
     clearTimeout(this.retryTimer);
-    if (this.parts.isOnline()) this.retryTimer = setTimeout(() => void this.refresh(), 4 * backoff(this.failures++));
+    if (!this.stopped) this.retryTimer = setTimeout(() => void this.refresh(), delay);
   }
 }

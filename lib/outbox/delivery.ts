@@ -3,7 +3,7 @@ import { ENTERED_AT_HEADER } from '../../core/api/call';
 import { MAX_REQUEST_BYTES } from '../../core/api/fields';
 import type { Problem } from '../../core/api/refusal';
 import type { BatchOutcome } from '../../core/vitals/calls';
-import type { AnyRequest } from '../api/client';
+import { readable, type AnyRequest } from '../api/client';
 import type { Entry } from './entry';
 
 const ENVELOPE_BYTES = '{"items":[]}'.length;
@@ -39,7 +39,7 @@ export function nextParcel(waiting: Entry[], most: number): Parcel | null {
 
 function receiptFor(entry: Entry, { outcome, error }: BatchOutcome): Receipt {
   if (outcome === 'ignored') return { entry, refusal: { code: 'meter_not_paired' } };
-  if (outcome === 'refused') return { entry, refusal: error ?? { code: 'invalid' } };
+  if (outcome === 'refused') return { entry, refusal: error ? readable(error) : { code: 'invalid' } };
   return { entry, repeated: outcome === 'repeated' };
 }
 

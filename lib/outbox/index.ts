@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 import { useWorkspace, workspaceNow } from '../session/store';
+import { vault } from '../storage';
 import type { Body, Entry, WriteName } from './entry';
-import type { OutboxState } from './outbox';
+import { OUTBOX_PREFIX, type OutboxState } from './outbox';
 import type { Write, Written } from './writer';
 
 export { outboxEvents } from '../session/events';
@@ -20,6 +21,11 @@ export const retryEntries = (entries: Entry[]): Promise<void> => workspaceNow().
 export const correctEntry = (entry: Entry, body: Body): Promise<void> => workspaceNow().writer.correct(entry, body);
 
 export const discardEntries = (entries: Entry[]): Promise<void> => workspaceNow().writer.discard(entries);
+
+export const discardUnreadable = (): Promise<void> => workspaceNow().outbox.discardUnreadable();
+
+/** Everyone's entries on this device, waiting or refused. */
+export const countEntriesOnDevice = async (): Promise<number> => (await vault.keys(OUTBOX_PREFIX)).length;
 
 export const useOutbox = (): OutboxState => useStore(useWorkspace().outbox.state);
 

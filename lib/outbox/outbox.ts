@@ -1,10 +1,12 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { Refusal } from '../../core/api/refusal';
+import type { Tabs } from '../storage/tabs';
 import type { Vault } from '../storage/vault';
 import { sortOut, type Entry, type Queue } from './entry';
 
 export const OUTBOX_PREFIX = 'outbox/1/';
+const GATHER_CHANGES = 20;
 const POSITION_DIGITS = 15;
 
 export interface OutboxState extends Queue {
@@ -12,8 +14,8 @@ export interface OutboxState extends Queue {
   sent: number;
   /** The latest attempt failed and will be repeated. */
   stalled: boolean;
-  /** Entries on disk that cannot be decoded. They are left there. */
-  unreadable: number;
+  /** The places of entries that cannot be decoded. They stay on disk until their author has been told. */
+  unreadable: string[];
 }
 
 export interface OutboxParts {
@@ -25,9 +27,9 @@ export interface OutboxParts {
 
 /** One person's entries, each on disk under its own key before it is in memory. */
 export class Outbox {
-  readonly state = createStore<OutboxState>(() => ({ ...sortOut([]), sent: 0, stalled: false, unreadable: 0 }));
+  readonly state = createStore<OutboxState>(() => ({ ...sortOut([]), sent: 0, stalled: false, unreadable: [] }));
   readonly prefix: string;
-  private entries = new Map<string, Entry>();
+  private readonly entries = new Map<string, Entry>();
   private lastPosition = 0;
   private readonly inTurn = pLimit(1);
 
@@ -35,17 +37,38 @@ export class Outbox {
     this.prefix = `${OUTBOX_PREFIX}${parts.owner}/`;
   }
 
-  /** Catches up with the disk, which another tab may have changed. */
-  load(): Promise<void> {
+  /** Reads every entry from disk, or only the places that another tab has changed. */
+  load(changed?: string[]): Promise<void> {
     return this.inTurn(async () => {
       const { vault } = this.parts;
-      const places = (await vault.keys(this.prefix)).sort();
-      const read = await Promise.allSettled(places.map((place) => vault.read<Entry>(place)));
-      const entries = read.flatMap((result) => (result.status === 'fulfilled' && result.value ? [result.value] : []));
-      this.entries = new Map(entries.map((entry) => [entry.place, entry]));
-      const last = places.at(-1)?.slice(this.prefix.length, this.prefix.length + POSITION_DIGITS);
-      this.lastPosition = Math.max(this.lastPosition, Number(last ?? 0));
-      this.publish({ unreadable: read.filter(({ status }) => status === 'rejected').length });
+      const places = changed ?? [...new Set([...this.entries.keys(), ...(await vault.keys(this.prefix))])];
+      const unreadable = new Set(this.state.getState().unreadable);
+      const read = async (place: string): Promise<void> => {
+        const position = Number(place.slice(this.prefix.length, this.prefix.length + POSITION_DIGITS));
+        this.lastPosition = Math.max(this.lastPosition, position);
+        const entry = await vault.read<Entry>(place);
+        unreadable.delete(place);
+        if (entry) this.entries.set(place, entry);
+        else this.entries.delete(place);
+      };
+      await Promise.all(places.map((place) => read(place).catch(() => unreadable.add(place))));
+      this.publish({ unreadable: [...unreadable] });
+    });
+  }
+
+  /** Keeps up with other tabs until the returned function is called. */
+  follow(tabs: Tabs, report: (error: unknown) => void): () => void {
+    const changed: string[] = [];
+    return tabs.onWriteElsewhere(this.prefix, (place) => {
+      if (place === null) this.load().catch(report);
+      else if (changed.push(place) === 1) setTimeout(() => this.load(changed.splice(0)).catch(report), GATHER_CHANGES);
+    });
+  }
+
+  discardUnreadable(): Promise<void> {
+    return this.inTurn(async () => {
+      await this.parts.vault.remove(this.state.getState().unreadable);
+      this.publish({ unreadable: [] });
     });
   }
 
@@ -86,7 +109,7 @@ export class Outbox {
   }
 
   private publish(news: Partial<OutboxState> = {}): void {
-    const queue = sortOut(this.entries.values());
+    const queue = sortOut([...this.entries.values()].sort((a, b) => (a.place < b.place ? -1 : 1)));
     this.state.setState({ ...news, ...queue, ...(queue.waiting.length === 0 && { sent: 0, stalled: false }) });
   }
 }

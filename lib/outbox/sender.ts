@@ -1,6 +1,7 @@
 import type { Emitter } from 'mitt';
 import { MAX_BATCH } from '../../core/api/fields';
 import { Refusal } from '../../core/api/refusal';
+import { SECOND } from '../../core/time/instants';
 import { backoff } from '../api/backoff';
 import type { AnyRequest, Request } from '../api/client';
 import type { ServerClock } from '../api/serverClock';
@@ -11,6 +12,7 @@ import type { Outbox } from './outbox';
 import { retimed } from './retime';
 
 const MOST_SERVER_ERRORS = 5;
+const OVERDUE_AFTER = 2 * SECOND;
 const PASSING_STATUSES = [401, 408, 429];
 
 export type OutboxEvents = Record<'saved' | 'sent' | 'refused', Entry[]>;
@@ -39,6 +41,7 @@ export class Sender {
   private parcelSize = MAX_BATCH;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private attempt = new AbortController();
+  private attemptedAt = 0;
   private unsubscribe?: () => void;
 
   constructor(private readonly parts: SenderParts) {}
@@ -51,9 +54,9 @@ export class Sender {
   }
 
   /** The network is back. A request made over the lost connection may hang for long, so it is made again. */
-  wake({ restart } = { restart: false }): void {
+  wake(): void {
     this.failures = 0;
-    if (restart) this.attempt.abort();
+    if (Date.now() - this.attemptedAt > OVERDUE_AFTER) this.attempt.abort();
     void this.run();
   }
 
@@ -90,6 +93,7 @@ export class Sender {
     const { outbox, request, clock } = this.parts;
     if (this.stopped) return;
     this.attempt = new AbortController();
+    this.attemptedAt = Date.now();
     const { signal } = this.attempt;
     if (!clock.recentlyCompared) await request('health', { signal });
     const now = clock.now();

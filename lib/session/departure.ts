@@ -47,7 +47,7 @@ export class Departure {
 
   wake(): void {
     if (this.drained) this.endToken();
-    else this.sender?.wake({ restart: true });
+    else this.sender?.wake();
   }
 
   stop(): void {

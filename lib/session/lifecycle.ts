@@ -84,9 +84,15 @@ function seeOff(pass: Pass): void {
   else departure.sendEntriesOf(owner).catch(report);
 }
 
+async function retire(pass: Pass): Promise<void> {
+  // On a full disk it is removed instead, since the next start must not sign its holder in.
+  await storePass({ ...pass, leaving: true }).catch(() => removePass(pass));
+  seeOff(pass);
+}
+
 async function leave(): Promise<void> {
   if (!active) return;
-  const pass = { ...active.pass, leaving: true };
+  const { pass } = active;
   if (pass.me.staff) {
     await new Promise((resolve) => {
       const timer = setTimeout(resolve, FAREWELL_TIME);
@@ -96,10 +102,8 @@ async function leave(): Promise<void> {
     });
   }
   await deactivate();
-  // Clearing first leaves room for the pass. Should it still not be stored, the next start must not sign them in.
   await clearCaches(platform.vault).catch(report);
-  await storePass(pass).catch(() => removePass(pass));
-  seeOff(pass);
+  await retire(pass);
 }
 
 /** Follows the disk: at the start, and when another tab has signed in or out. */
@@ -134,6 +138,8 @@ export function openSession(): Promise<void> {
 export function signIn({ token, ...me }: SignedIn): Promise<void> {
   return inTurn(async () => {
     await leave();
+    // Another tab's sign-in, or one that could not be read at the start, must not come back in place of this one.
+    for (const other of await storedPasses(report)) if (!other.leaving) await retire(other);
     const pass = { id: platform.newId(), address: serverAddress(), token, me, leaving: false };
     await storePass(pass);
     await activate(pass);

@@ -31,7 +31,7 @@ export function watchDevice({ workspace, onNetworkBack }: Watchers): void {
     if (!connected) workspace()?.link.lose();
     if (!returned) return;
     workspace()?.link.wake();
-    workspace()?.sender.wake({ restart: true });
+    workspace()?.sender.wake();
     onNetworkBack();
   });
   AppState.addEventListener('change', (state) => {

@@ -6,13 +6,13 @@ import type { Instant } from '../../core/time/instants';
 import type { AnyRequest, Credentials, Request } from '../api/client';
 import type { ServerClock } from '../api/serverClock';
 import { Cache } from '../cache/cache';
+import { Intake } from '../cache/intake';
 import { Refresher } from '../cache/refresher';
 import { Shelf } from '../cache/shelf';
-import type { Slice, Update } from '../cache/slices';
+import type { Slice } from '../cache/slices';
 import { fetchSlice, STAFF_LISTS, STATION_LISTS } from '../cache/sources';
 import { throttled } from '../cache/throttled';
-import { previewOf, Views } from '../cache/views';
-import type { Receipt } from '../outbox/delivery';
+import { Views } from '../cache/views';
 import { Outbox } from '../outbox/outbox';
 import { Sender, type OutboxEvents } from '../outbox/sender';
 import { Writer } from '../outbox/writer';
@@ -56,9 +56,9 @@ export class Workspace {
   readonly link: Link;
   /** The latest moment at which the cache is known to have matched the server. */
   readonly currentAt = createStore<Instant | null>(() => null);
+  private readonly intake: Intake;
   private readonly changes = mitt<{ changed: undefined }>();
   private restored = Promise.resolve();
-  private arrivedReadings: Records['reading'][] = [];
   private unwatchTabs?: () => void;
 
   constructor(
@@ -70,7 +70,8 @@ export class Workspace {
     const { now } = clock;
     const owner = (this.owner = staff?.id ?? facility.id);
     const shelf = new Shelf(vault, owner);
-    const fetch = (slice: Slice) => fetchSlice(slice, request as AnyRequest, now(), onMe);
+    const fetch = (slice: Slice, signal: AbortSignal) =>
+      fetchSlice(slice, (name, args) => (request as AnyRequest)(name, { ...args, signal }), now(), onMe);
     const cache = (this.cache = new Cache({ shelf, fetch, now, report }));
     const outbox = (this.outbox = new Outbox({ owner, vault, makeRoom: () => shelf.shrink() }));
     this.views = new Views(cache, () => outbox.state.getState().waiting, now);
@@ -81,7 +82,7 @@ export class Workspace {
       outbox,
       request,
       events,
-      onAccepted: (receipts) => this.takeIn(receipts),
+      onAccepted: (receipts) => this.intake.accept(receipts),
       onEmpty: () => this.refresher.repeatOnDemandReads(),
     });
     this.refresher = new Refresher({
@@ -95,6 +96,7 @@ export class Workspace {
         realtimeEvents.emit('refreshed');
       },
     });
+    this.intake = new Intake({ cache, outbox, refresher: this.refresher, events: realtimeEvents });
   }
 
   /** Needs no network: it resolves once the outbox and the lists are back from disk. */
@@ -111,20 +113,23 @@ export class Workspace {
       this.views.version += 1;
       (waiting.length > previous.waiting.length ? redraw : redrawSoon)();
     });
+    this.unwatchTabs = this.outbox.follow(tabs, report);
     const [{ rest }] = await Promise.all([this.cache.open(), this.outbox.load()]);
     this.restored = rest;
     this.currentAt.setState(this.cache.get('list/alert')?.fetchedAt ?? null, true);
-    const reload = throttled(() => void this.outbox.load().catch(report), REDRAW_INTERVAL);
-    this.unwatchTabs = tabs.onWriteElsewhere(this.outbox.prefix, reload);
+    this.link.connection.subscribe(({ state }, previous) => {
+      if (state === 'online' && previous.state === 'offline') this.cache.abandonFetches();
+    });
     this.link.wake();
     this.sender.start();
-    void this.refresher.refresh();
+    this.refresher.start();
   }
 
   /** Leaves the outbox, and the cache, on disk. */
   async close(): Promise<void> {
     this.unwatchTabs?.();
     this.link.stop();
+    this.intake.stop();
     this.sender.stop();
     this.refresher.stop();
     await this.cache.close();
@@ -159,55 +164,11 @@ export class Workspace {
     (this.views.record(type, id) ?? [this.staff, this.facility].find((own) => own?.id === id)) as Records[Type];
 
   private hear(message: RealtimeMessage): void {
-    const { realtimeEvents, clock } = this.platform;
-    if (message.type === 'reading') {
-      // A meter's thousand readings are folded in together.
-      if (this.arrivedReadings.push(message.data) === 1) setTimeout(() => this.takeInReadings());
-    } else if ('data' in message) {
-      this.receive([{ type: message.type === 'fall' ? 'alert' : message.type, record: message.data }]);
-      realtimeEvents.emit(message.type, message.data);
-    } else if (message.type === 'pong') {
-      if (this.refresher.upToDate) this.currentAt.setState(clock.now(), true);
-    } else {
-      this.sender.wake();
+    if ('data' in message) return this.intake.hear(message);
+    if (message.type !== 'pong') {
+      if (message.type === 'ready') this.sender.wake();
       void this.refresher.refresh();
-      realtimeEvents.emit(message.type);
-    }
-  }
-
-  private takeInReadings(): void {
-    const readings = this.arrivedReadings.splice(0);
-    this.receive(readings.map((record) => ({ type: 'reading', record })));
-    for (const reading of readings) this.platform.realtimeEvents.emit('reading', reading);
-  }
-
-  private receive(updates: Update[]): Slice[] {
-    const changed = this.cache.receive(updates);
-    for (const { record } of updates) {
-      if (!('archived' in record) || record.archived || this.cache.get(`chart/${record.id}`)?.fetchedAt) continue;
-      // A patient who is back from the archive brings records that the lists left out.
-      if (record.absences.length > 0) void this.refresher.refresh();
-      else this.refresher.fetchInTurn(`chart/${record.id}`);
-    }
-    return changed;
-  }
-
-  private async takeIn(receipts: Receipt[]): Promise<void> {
-    const uncertain = new Set<Slice>();
-    const updates = receipts.flatMap(({ entry, record, repeated }): Update[] => {
-      if (entry.type === 'patient' && !entry.change) {
-        this.cache.begin(`chart/${entry.record.id}`);
-        this.cache.begin(`history/${entry.record.id}`);
-      }
-      if (!repeated || entry.type !== 'reading' || !entry.record.seqKey) {
-        return [record ? { type: entry.type, record } : previewOf(entry)];
-      }
-      uncertain.add(`chart/${entry.record.patientId}`);
-      return [];
-    });
-    const changed = this.receive(updates);
-    await Promise.all([...uncertain].map((slice) => this.cache.fetch(slice)));
-    // Once the queue is empty, only the cache can show these records after a restart without a network.
-    if (this.outbox.state.getState().waiting.length === receipts.length) await this.cache.store(changed);
+      this.platform.realtimeEvents.emit(message.type);
+    } else if (this.refresher.upToDate) this.currentAt.setState(this.platform.clock.now(), true);
   }
 }

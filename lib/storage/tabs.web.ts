@@ -5,7 +5,7 @@ export const tabs: Tabs = {
   exclusively: async (name, work) => (window.isSecureContext ? navigator.locks.request(name, work) : work()),
   onWriteElsewhere(prefix, listener) {
     const onStorage = ({ key }: StorageEvent): void => {
-      if (key === null || key.startsWith(prefix)) listener();
+      if (key === null || key.startsWith(prefix)) listener(key);
     };
     window.addEventListener('storage', onStorage);
     return () => window.removeEventListener('storage', onStorage);

@@ -14,6 +14,9 @@ export const offline = {
     notSaved_other: '{{count}} entries were not saved',
     unreadable_one: '{{count}} entry on this device cannot be read. Check your latest work and tell an admin',
     unreadable_other: '{{count}} entries on this device cannot be read. Check your latest work and tell an admin',
+    onDevice_one: '{{count}} unsent entry is kept safe on this device',
+    onDevice_other: '{{count}} unsent entries are kept safe on this device',
+    onDeviceHint: 'Sending goes on when there is a connection, or when the author signs in again.',
     review: 'Review',
   },
   signOut: {
@@ -120,6 +123,7 @@ export const offline = {
     removed: 'Removed',
   },
   errors: {
+    in_server_words: '{{message}}',
     disk_write_failed: 'Not saved: this device could not store the entry. Free some space and save again',
     invalid_server_address: 'Enter the server’s address, such as https://care.example.org',
     https_required: 'The address must start with https://',

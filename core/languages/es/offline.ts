@@ -18,6 +18,9 @@ export const offline: typeof english = {
       'No se puede leer {{count}} registro de este dispositivo. Revise su trabajo reciente y avise a un administrador',
     unreadable_other:
       'No se pueden leer {{count}} registros de este dispositivo. Revise su trabajo reciente y avise a un administrador',
+    onDevice_one: '{{count}} registro sin enviar sigue a salvo en este dispositivo',
+    onDevice_other: '{{count}} registros sin enviar siguen a salvo en este dispositivo',
+    onDeviceHint: 'El envío continúa cuando hay conexión o cuando su autor vuelve a iniciar sesión.',
     review: 'Revisar',
   },
   signOut: {
@@ -124,6 +127,7 @@ export const offline: typeof english = {
     removed: 'Eliminado',
   },
   errors: {
+    in_server_words: '{{message}}',
     disk_write_failed: 'No se guardó: este dispositivo no pudo almacenar el registro. Libere espacio y guarde de nuevo',
     invalid_server_address: 'Escriba la dirección del servidor, como https://care.example.org',
     https_required: 'La dirección debe empezar por https://',
