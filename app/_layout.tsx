@@ -1,14 +1,4 @@
 import '../global.css';
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Overlays } from '../components/kit/Overlays';
-import { ThemeScope } from '../components/kit/ThemeScope';
 
-export default function RootLayout(): ReactNode {
-  return (
-    <ThemeScope>
-      <Stack screenOptions={{ headerShown: false }} />
-      <Overlays />
-    </ThemeScope>
-  );
-}
+export { App as default } from '../components/shell/App';
+export { CrashedApp as ErrorBoundary } from '../components/shell/CrashedScreen';

@@ -1,4 +1,4 @@
 /** Records a fault of the app's own, as opposed to a refusal that the user can act on. */
 export function reportFault(error: unknown): void {
-  console.error(error);
+  console.error('Fault:', error);
 }

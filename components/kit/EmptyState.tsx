@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import type { LoadStatus } from '../../lib/cache';
 import { describeError } from '../../lib/problems';
 import { useTheme } from '../../lib/theme';
 import { useWording } from '../../lib/wording';
@@ -40,21 +41,34 @@ export function Loading(): ReactNode {
 }
 
 interface LoadedProps<Data> {
-  query: { data: Data | undefined; error?: unknown; refetch: () => unknown };
+  /** What a hook of the cache gives, or `useServerRead`. */
+  query:
+    | { data: Data; status: LoadStatus; retry: () => unknown }
+    | { data: Data | undefined; error?: unknown; refetch: () => unknown };
   children: (data: Data) => ReactNode;
 }
 
-/** Shows data whenever there is any, so that a failed refresh never hides it and a failed load never looks empty. */
-export function Loaded<Data>({ query: { data, error, refetch }, children }: LoadedProps<Data>): ReactNode {
+function LoadFailure({ message, onRetry }: { message: string; onRetry: () => unknown }): ReactNode {
   const { t } = useWording();
-  if (data !== undefined) return children(data);
-  if (!error) return <Loading />;
   return (
     <EmptyState
       icon="cloud-offline-outline"
       title={t('kit.loadFailed')}
-      message={describeError(error, t)}
-      action={{ label: t('common.retry'), variant: 'secondary', onPress: refetch }}
+      message={message}
+      action={{ label: t('common.retry'), variant: 'secondary', onPress: onRetry }}
     />
   );
+}
+
+/** A failed refresh never hides data, and a failed load never looks like an empty list. */
+export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+  const { t } = useWording();
+  if ('retry' in query) {
+    if (query.status === 'ready') return children(query.data);
+    if (query.status === 'failed') return <LoadFailure message={t('errors.unreachable')} onRetry={query.retry} />;
+  } else {
+    if (query.data !== undefined) return children(query.data);
+    if (query.error) return <LoadFailure message={describeError(query.error, t)} onRetry={query.refetch} />;
+  }
+  return <Loading />;
 }

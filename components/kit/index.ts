@@ -4,7 +4,7 @@ export { Card, Divider, RowGroup, Section } from './Card';
 export { Chips, MultiChips, toggled } from './Chips';
 export { DateField, MomentField, TimeField } from './DateFields';
 export { EmptyState, Loaded, Loading } from './EmptyState';
-export { Field, FieldError, type FieldProps, type Option } from './Field';
+export { Field, FieldError, PickerTrigger, type FieldProps, type Option } from './Field';
 export { FormScreen, FormSheet, NoteSheet, SubmitButton, useLeaveGuard } from './FormFrames';
 export { Icon, type IconName } from './Icon';
 export { attempt, confirm, showMessage } from './overlayStore';

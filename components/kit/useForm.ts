@@ -65,7 +65,7 @@ export function useForm<Values extends FieldValues>({
   fieldFor,
 }: FormOptions<Values>): Form<Values> {
   const { t } = useWording();
-  const { control, formState, getValues, setValue, setError, clearErrors, reset } = useHookForm<Values>({
+  const { control, formState, getFieldState, getValues, setValue, setError, clearErrors, reset } = useHookForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
   });
   const { errors, defaultValues } = formState;
@@ -126,7 +126,7 @@ export function useForm<Values extends FieldValues>({
       namesOnShow.add(name);
       return {
         value: get(values, name),
-        error: get(errors, name)?.message,
+        error: getFieldState(name, formState).error?.message,
         onChange: (value) => set(name, value),
         ref: (input) => void inputs.set(name, input),
       };

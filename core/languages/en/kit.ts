@@ -1,5 +1,13 @@
 export const kit = {
   tabs: { patients: 'Patients', alerts: 'Alerts', schedule: 'Schedule', dietPlans: 'Diet Plans', devices: 'Devices' },
+  openAlerts_one: '{{count}} open alert',
+  openAlerts_other: '{{count}} open alerts',
+  crashed: {
+    title: 'This screen stopped working',
+    message: 'Everything that you saved is kept.',
+  },
+  notFound: { title: 'There is no such page', message: 'The link may be old or mistyped.' },
+  toPatients: 'Go to Patients',
   choose: 'Choose',
   clearSearch: 'Clear search',
   clearDate: 'Clear date',

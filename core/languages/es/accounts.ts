@@ -1,5 +1,65 @@
 import type { accounts as english } from '../en/accounts';
 
 export const accounts: typeof english = {
+  languageName: 'Español',
+  tagline: 'Para quienes cuidan a los residentes',
+  signIn: 'Iniciar sesión',
+  signInMessage: 'Use su correo del trabajo. Con una dirección nueva puede crear un centro.',
+  expired: 'Su sesión terminó. Iníciela de nuevo; los registros pendientes se conservan.',
+  email: 'Correo electrónico',
+  password: 'Contraseña',
+  reveal: 'Mostrar lo escrito',
+  conceal: 'Ocultar lo escrito',
+  sendCode: 'Enviar código',
+  usePassword: 'Usar una contraseña',
+  useCode: 'Usar un código',
+  code: {
+    title: 'Escriba su código',
+    label: 'Código de seis dígitos',
+    sentTo: {
+      email: 'Se envió a {{email}} y vale durante 10 minutos.',
+      terminal:
+        'Este servidor no envía correos. El código de {{email}} aparece en la terminal del servidor, o un administrador puede darle uno.',
+    },
+    resend: 'Enviar otro código',
+    resent: 'Se envió otro código',
+  },
+  demo: {
+    message: 'Este servidor contiene una residencia ficticia, con 90 días de historial para explorar.',
+    enter: 'Abrir la demo',
+  },
+  server: {
+    title: 'Conéctese a su centro',
+    message: 'Su administrador conoce la dirección. Este teléfono la recordará.',
+    address: 'Dirección del servidor',
+    connect: 'Conectar',
+    change: 'Cambiar de servidor',
+  },
+  facility: {
+    title: 'Cree su centro',
+    message: 'Usted lo administrará y podrá invitar a sus colegas.',
+    name: 'Nombre del centro',
+    adminName: 'Su nombre',
+    create: 'Crear centro',
+    joining: '¿Su centro ya existe? Pida a su administrador que invite a {{email}} y vuelva a iniciar sesión.',
+    leave: 'Volver al inicio de sesión',
+  },
+  timeZone: {
+    label: 'Zona horaria',
+    hint: 'Las dosis y los días siguen este reloj en todos los teléfonos.',
+    search: 'Buscar una ciudad',
+    none: 'Ninguna zona se llama así. Pruebe con la gran ciudad más cercana, escrita en inglés.',
+  },
+  newPassword: {
+    set: 'Crear una contraseña',
+    change: 'Cambiar la contraseña',
+    why: 'Con una contraseña puede iniciar sesión sin esperar un código.',
+    current: 'Contraseña actual',
+    forgotten: '¿La olvidó? Inicie sesión con un código y deje esto vacío.',
+    label: 'Contraseña nueva',
+    hint: 'Al menos {{min}} caracteres',
+    notNow: 'Ahora no',
+    saved: 'Contraseña guardada',
+  },
   errors: {},
 };

@@ -2,6 +2,14 @@ import type { kit as english } from '../en/kit';
 
 export const kit: typeof english = {
   tabs: { patients: 'Pacientes', alerts: 'Alertas', schedule: 'Agenda', dietPlans: 'Dietas', devices: 'Equipos' },
+  openAlerts_one: '{{count}} alerta abierta',
+  openAlerts_other: '{{count}} alertas abiertas',
+  crashed: {
+    title: 'Esta pantalla dejó de funcionar',
+    message: 'Todo lo que guardó se conserva.',
+  },
+  notFound: { title: 'Esta página no existe', message: 'El enlace puede ser antiguo o estar mal escrito.' },
+  toPatients: 'Ir a Pacientes',
   choose: 'Elegir',
   clearSearch: 'Borrar la búsqueda',
   clearDate: 'Borrar la fecha',
