@@ -69,8 +69,7 @@ export function PickerTrigger({ label, shown, error, icon, open, onPress }: Pick
   return (
     <Pressable
       role="button"
-      aria-label={label}
-      aria-valuetext={shown}
+      aria-label={`${label}, ${shown}`}
       aria-expanded={open}
       onPress={() => {
         Keyboard.dismiss();

@@ -23,7 +23,7 @@ it('Acceptance 1: New facility', async () => {
 
   await field(page, 'Facility name').fill('Test Home');
   await field(page, 'Your name').fill('Test Admin');
-  await button(page, 'Time zone').click();
+  await button(page, /^Time zone/).click();
   await field(page, 'Search for a city').fill('sao paulo');
   await expectAccessible(page);
   await button(page, 'America/Sao Paulo').click();

@@ -44,7 +44,7 @@ export async function openPage(
     storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
     ...options,
   });
-  context.setDefaultTimeout(30_000);
+  context.setDefaultTimeout(20_000);
   const page = await context.newPage();
   await prepare?.(page);
   await page.goto(path);
