@@ -1,6 +1,8 @@
+import type { DeviceActivity } from '../../core/devices/schema';
 import {
   createTable,
   FACILITY,
+  INTEGER,
   INTEGER_OR_NULL,
   KEY,
   PATIENT,
@@ -9,10 +11,20 @@ import {
   type TableSet,
 } from '../database/columns';
 
+export interface ActivityRow extends DeviceActivity {
+  deviceId: string;
+  /** The calls in this report that no alert has covered yet. */
+  unalertedCalls: number;
+}
+
 /** The tables beside the records' own. */
-export type DeviceTables = object;
+export interface DeviceTables {
+  deviceActivity: ActivityRow;
+}
 
 export const deviceTables: TableSet = {
+  booleans: ['batteryLow', 'silent'],
+  json: ['checkpoint', 'facts'],
   async create(db) {
     await createTable(
       db,
@@ -23,13 +35,25 @@ export const deviceTables: TableSet = {
         patientId: PATIENT,
         kind: TEXT,
         hwId: TEXT,
+        name: TEXT,
+        advertisedName: TEXT_OR_NULL,
         batteryPct: INTEGER_OR_NULL,
+        batteryLow: INTEGER,
         lastSync: TEXT_OR_NULL,
         callCount: INTEGER_OR_NULL,
+        silent: INTEGER,
+        checkpoint: TEXT_OR_NULL,
+        caughtUpAt: TEXT_OR_NULL,
         pairedAt: TEXT,
         unpairedAt: TEXT_OR_NULL,
       },
       [{ on: ['patientId'] }, { on: ['facilityId', 'hwId'], unique: true, where: '"unpairedAt" is null' }],
+    );
+    await createTable(
+      db,
+      'deviceActivity',
+      { deviceId: 'text not null references device (id)', id: TEXT, at: TEXT, facts: TEXT, unalertedCalls: INTEGER },
+      [{ on: ['deviceId', 'id'], unique: true }, { on: ['deviceId', 'at'] }],
     );
   },
 };

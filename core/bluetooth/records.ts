@@ -1,0 +1,55 @@
+import type { Checkpoint } from '../devices/schema';
+import type { GlucoseContext, GlucoseRecord } from './glucose';
+import { addMinutes } from './packet';
+
+/** A measurement with its context, and with `localTime` under the offset that applied to it. */
+export interface MeterRecord extends GlucoseRecord {
+  seqKey: string;
+  context: GlucoseContext | null;
+}
+
+/** Sequence numbers can restart, so the base time, which setting the clock leaves alone, is part of the key. */
+function seqKeyOf(record: GlucoseRecord, renumbers: boolean): string {
+  const time = record.baseTime ?? record.baseTimeHex;
+  return renumbers ? `${time}=${record.mgdl ?? record.range}` : `${record.sequence}@${time}`;
+}
+
+/** One transfer's packets, in their order of arrival, as distinct records from oldest to newest. */
+export function assembleRecords(
+  measurements: readonly GlucoseRecord[],
+  contexts: ReadonlyMap<number, GlucoseContext>,
+  renumbers: boolean,
+): MeterRecord[] {
+  const byKey = new Map<string, MeterRecord>();
+  let offsetMinutes = 0;
+  for (const measurement of measurements) {
+    offsetMinutes = measurement.offsetMinutes ?? offsetMinutes;
+    const seqKey = seqKeyOf(measurement, renumbers);
+    if (byKey.has(seqKey)) continue;
+    const localTime = measurement.baseTime && addMinutes(measurement.baseTime, offsetMinutes);
+    byKey.set(seqKey, { ...measurement, localTime, seqKey, context: contexts.get(measurement.sequence) ?? null });
+  }
+  const records = [...byKey.values()].sort((a, b) => a.sequence - b.sequence);
+  const newestIsFirst = renumbers && (records[0]?.localTime ?? '') > (records.at(-1)?.localTime ?? '');
+  return newestIsFirst ? records.reverse() : records;
+}
+
+export const lacksContext = (record: MeterRecord): boolean => record.contextFollows && record.context === null;
+
+/** What a broken transfer may keep. A record cut off from its context could be a ketone test, so it must come again. */
+export function wholeRecords(records: MeterRecord[]): MeterRecord[] {
+  const firstSplit = records.findIndex(lacksContext);
+  return firstSplit === -1 ? records : records.slice(0, firstSplit);
+}
+
+/** Null when the checkpoint's own record is not among them, which is the sign of a restarted sequence. */
+export function recordsAfter(checkpoint: Checkpoint | null, records: MeterRecord[]): MeterRecord[] | null {
+  if (!checkpoint) return records;
+  const index = records.findIndex((record) => record.seqKey === checkpoint.seqKey);
+  return index === -1 ? null : records.slice(index + 1);
+}
+
+export function checkpointAfter(records: readonly MeterRecord[], earlier: Checkpoint | null): Checkpoint | null {
+  const last = records.at(-1);
+  return last ? { sequence: last.sequence, seqKey: last.seqKey } : earlier;
+}
