@@ -4,6 +4,7 @@ import type { CalendarDate } from '../time/zones';
 export const SLOTS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export type Slot = (typeof SLOTS)[number];
 
+export const PLAN_PERIODS = ['daily', 'weekly'] as const;
 export const EATEN_PERCENTAGES = [0, 25, 50, 75, 100] as const;
 
 export interface PlannedMeal {
@@ -18,7 +19,7 @@ export interface DietPlan {
   id: string;
   facilityId: string;
   name: string;
-  period: 'daily' | 'weekly';
+  period: (typeof PLAN_PERIODS)[number];
   meals: PlannedMeal[];
   removedAt: Instant | null;
 }

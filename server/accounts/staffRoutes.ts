@@ -4,6 +4,7 @@ import { findStaff } from '../access/actors';
 import { endTokens } from '../access/tokens';
 import { onChange, onCreate, onList } from '../http/recordRoutes';
 import { onRequest, onWrite, type Route } from '../http/route';
+import { announceNewScope } from '../realtime/scope';
 import { storeCode } from './codes';
 import { hasPassword } from './passwords';
 
@@ -22,9 +23,7 @@ export const staffRoutes: Route[] = [
       const admins = await gate.list('staff', (query) => query.where('role', '=', 'admin').where('active', '=', true));
       if (!admins.length) throw new Refusal('last_admin', { status: 409 });
       if (!staff.active) await endTokens(write, 'holder', staff.authSubject);
-      if (staff.role !== previous.role) {
-        write.notices.push({ about: 'scope', facilityId: staff.facilityId, staffIds: [staff.id] });
-      }
+      if (staff.role !== previous.role) announceNewScope(write, staff.facilityId, [staff.id]);
     },
   }),
 

@@ -64,7 +64,7 @@ export async function serveApi(
         const { 'idempotency-key': idempotencyKey, [ENTERED_AT_HEADER]: enteredAt } = accept(headers, request.headers);
         const admitted: Admitted = {
           actor,
-          id: request.params.id,
+          id: request.params.id && field.id.safeParse(request.params.id).data,
           body: call.body && accept(call.body, request.body ?? {}),
           query: call.query && accept(call.query, request.query),
           idempotencyKey,

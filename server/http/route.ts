@@ -1,14 +1,13 @@
 import type { FastifyRequest } from 'fastify';
 import type { TFunction } from 'i18next';
 import type { AnswerOf, BodyOf, Call, Origin, QueryOf, SubjectOf } from '../../core/api/call';
-import * as field from '../../core/api/fields';
 import { referencesIn } from '../../core/api/records';
 import type { Language } from '../../core/languages';
 import type { Instant } from '../../core/time/instants';
 import { actorIdOf, type Actor, type ActorFor, type StaffActor, type Viewer } from '../access/actors';
 import { Gate, notFound } from '../access/gate';
 import { isFacilityWide } from '../access/visibility';
-import { claimKey } from '../database/queries';
+import { claimKey, findRecord } from '../database/queries';
 import type { Database } from '../database/schema';
 import type { Services } from '../services';
 import type { Write } from '../writes/write';
@@ -63,7 +62,7 @@ async function passGate(
   }
   const gate = new Gate(actor, db, write, call.acceptedLate);
   if (call.subject && isFacilityWide(call.subject)) await write?.lockFacility(actor.facility.id);
-  const subject = call.subject && (await gate.open(call.subject, field.id.safeParse(id).data ?? ''));
+  const subject = call.subject && (await gate.open(call.subject, id ?? ''));
   for (const reference of references) await gate.open(reference.type, reference.id);
   return { gate, subject };
 }
@@ -88,19 +87,24 @@ function originOf({ actor, enteredAt }: Admitted, gate: Gate | undefined, now: I
   return { staffId: actor.staff.id, facility: actor.facility, at, now, linked: gate.linked };
 }
 
+/** Nothing, when the first attempt took the subject out of the caller's sight. */
+async function currentView({ subject }: Call, { actor, id = '' }: Admitted, db: Database): Promise<unknown> {
+  if (!subject || (actor?.kind !== 'staff' && actor?.kind !== 'station')) return undefined;
+  const record = await findRecord(db, subject, id);
+  return record && new Gate(actor, db).view(subject, record);
+}
+
 /** A handler inside one transaction. A repeated `Idempotency-Key` skips it and answers with the subject as it now is. */
 export const onWrite = <C extends Call>(call: C, handler: (context: WriteContext<C>) => Answer<C>): Route => ({
   call,
   handle(admitted, { commit }) {
     const actorId = actorIdOf(admitted.actor);
     // A create is known by its id.
-    const key = 'creates' in call ? undefined : admitted.idempotencyKey;
+    const key = 'creates' in call ? undefined : call.subject && admitted.idempotencyKey;
     return commit(actorId, async (write) => {
       const { db, now } = write;
+      if (key && !(await claimKey(db, `request ${actorId} ${key}`))) return currentView(call, admitted, db);
       const { gate, subject } = await passGate(call, admitted, db, write);
-      if (key && call.subject && !(await claimKey(db, `request ${actorId} ${key}`))) {
-        return gate?.view(call.subject, subject as never);
-      }
       const origin = originOf(admitted, gate, now);
       return handler({ ...admitted, gate, subject, db, now, write, origin } as unknown as WriteContext<C>);
     });

@@ -5,6 +5,7 @@ import type { Database } from '../database/schema';
 import { onChange, onCreate, wholeList } from '../http/recordRoutes';
 import { onRequest, type Route } from '../http/route';
 import { latestGlucoseInFacility } from '../readings/queries';
+import { announceNewScope } from '../realtime/scope';
 import { loadChart } from './chart';
 
 async function rowsOf(db: Database, facilityId: string, patients: Patient[]): Promise<PatientRow[]> {
@@ -43,9 +44,7 @@ export const patientRoutes: Route[] = [
     async after(patient, previous, { write }) {
       if (patient.archived === previous.archived) return;
       if (patient.archived) return resolveAlerts(write, { patientId: patient.id }, 'patient_archived');
-      const { facilityId } = patient;
-      const staff = await write.db.selectFrom('staff').select('id').where('facilityId', '=', facilityId).execute();
-      write.notices.push({ about: 'scope', facilityId, staffIds: staff.map(({ id }) => id) });
+      announceNewScope(write, patient.facilityId);
     },
   }),
 
@@ -53,7 +52,7 @@ export const patientRoutes: Route[] = [
     async after({ facilityId, caretakerIds }, previous, { write }) {
       const added = caretakerIds.filter((id) => !previous.caretakerIds.includes(id));
       const removed = previous.caretakerIds.filter((id) => !caretakerIds.includes(id));
-      write.notices.push({ about: 'scope', facilityId, staffIds: [...added, ...removed] });
+      announceNewScope(write, facilityId, [...added, ...removed]);
     },
   }),
 ];

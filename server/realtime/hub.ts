@@ -36,7 +36,8 @@ export class Hub implements NoticeListener {
         }
       } else {
         for (const { socket, viewer } of this.#byFacility.get(notice.facilityId) ?? []) {
-          if (viewer.kind === 'staff' && notice.staffIds.includes(viewer.staff.id)) socket.send(SCOPE_MESSAGE);
+          if (viewer.kind === 'staff' && (notice.staffIds?.includes(viewer.staff.id) ?? true))
+            socket.send(SCOPE_MESSAGE);
         }
       }
     }

@@ -12,7 +12,7 @@ export interface RecordNotice {
 /** What a committed write tells the sockets of every process. */
 export type Notice =
   | RecordNotice
-  | { about: 'scope'; facilityId: string; staffIds: string[] }
+  | { about: 'scope'; facilityId: string; staffIds?: string[] }
   | { about: 'endedTokens'; hashes: string[] };
 
 export interface NoticeListener {
