@@ -71,3 +71,35 @@ export interface AlertDraft {
   /** Too old on arrival to escalate. */
   stale?: boolean;
 }
+
+/** A member of staff or a station. */
+export interface Receiver {
+  id: string;
+  name: string;
+  receivedAt: Instant | null;
+}
+
+export interface Timeline {
+  /** Oldest first; each after the first is an escalation. A station is listed once it has received it. */
+  sendings: { at: Instant; receivers: Receiver[] }[];
+  /** Those that the alert's own `note` had no place for, such as one written after a colleague had resolved it. */
+  notes: { at: Instant; authorId: string; note: string }[];
+  /** The names of the staff and stations that took a step. */
+  names: Record<string, string>;
+}
+
+export interface Contact {
+  /** To the minute. */
+  lastSeenAt: Instant | null;
+  reachable: boolean;
+}
+
+/** Someone on shift. */
+export interface Presence extends Contact {
+  staffId: string;
+}
+
+export interface Station extends Contact {
+  id: string;
+  name: string;
+}

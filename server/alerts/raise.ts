@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { isOnShift } from '../../core/accounts/schema';
-import type { Alert, AlertDraft } from '../../core/alerts/schema';
-import { i18n } from '../../core/languages';
+import type { Facility } from '../../core/accounts/schema';
+import { newAlert } from '../../core/alerts/lifecycle';
+import { address } from '../../core/alerts/recipients';
+import type { AlertDraft } from '../../core/alerts/schema';
 import type { Patient } from '../../core/patients/schema';
-import { prepared } from '../database/queries';
+import { findRecord, prepared } from '../database/queries';
 import type { Write } from '../writes/write';
 
-const activeStaff = prepared((db, facilityId: string) =>
+export const activeStaffOf = prepared((db, facilityId: string) =>
   db.selectFrom('staff').selectAll().where('facilityId', '=', facilityId).where('active', '=', true),
 );
 
@@ -18,35 +19,12 @@ export async function raiseAlerts(
   authorId: string | null = null,
 ): Promise<void> {
   if (!drafts.length) return;
-  const { now } = write;
-  const staff = await activeStaff(write.db, patient.facilityId);
-  const caretakers = staff.filter(({ id }) => patient.caretakerIds.includes(id));
-  const covered = caretakers.some((caretaker) => isOnShift(caretaker, now));
-  const recipients = staff.filter(
-    (it) => caretakers.includes(it) || it.id === authorId || (!covered && it.role === 'admin'),
-  );
-  const alerts = drafts.map(({ kind, facts, sourceId, urgent = false }): Alert => ({
-    id: randomUUID(),
-    facilityId: patient.facilityId,
-    patientId: patient.id,
-    room: patient.room,
-    kind,
-    urgent,
-    detail: i18n.t('common.room', { room: patient.room }),
-    facts,
-    sourceId,
-    authorId,
-    status: 'open',
-    createdAt: now,
-    recipientIds: recipients.map(({ id }) => id),
-    sentAt: now,
-    escalatesAt: null,
-    acknowledgedAt: null,
-    acknowledgedBy: null,
-    resolvedAt: null,
-    handledBy: null,
-    note: null,
-    resolution: null,
-  }));
+  const { db, now } = write;
+  const facility = (await findRecord(db, 'facility', patient.facilityId)) as Facility;
+  const team = { caretakerIds: patient.caretakerIds, activeStaff: await activeStaffOf(db, facility.id) };
+  const alerts = drafts.map((draft) => {
+    const alert = newAlert(draft, { id: randomUUID(), patient, facility, authorId, now });
+    return { ...alert, ...address(alert, team, draft) };
+  });
   await write.insert('alert', alerts);
 }

@@ -12,12 +12,15 @@ interface Match {
 /** Resolves a patient's matching alerts because their cause is gone. */
 export async function resolveAlerts(write: Write, match: Match, resolution: Resolution): Promise<void> {
   const { patientId, sourceId, kind, where = () => true } = match;
-  await write.lockPatient(patientId);
+  const patient = await write.lockPatient(patientId);
+  if (!patient) return;
   let query = write.db
     .selectFrom('alert')
     .selectAll()
-    .where('patientId', '=', patientId)
-    .where('status', '!=', 'resolved');
+    // The facility's index passes over years of resolved alerts.
+    .where('facilityId', '=', patient.facilityId)
+    .where('status', 'in', ['open', 'acknowledged'])
+    .where('patientId', '=', patientId);
   if (sourceId) query = query.where('sourceId', '=', sourceId);
   if (kind) query = query.where('kind', '=', kind);
   const note = i18n.t(`alerts.resolution.${resolution}`);

@@ -1,0 +1,73 @@
+import pLimit from 'p-limit';
+import { create } from 'zustand';
+import { elapsed, SECOND, type Instant } from '../../core/time/instants';
+import { clock } from '../clock';
+import { reportFault } from '../crashReports';
+import { tray } from './tray';
+import type { LocalNotification, Permission } from './types';
+
+export type { Channel, LocalNotification, Permission } from './types';
+
+export interface ScheduledNotification extends LocalNotification {
+  /** By the server's clock. */
+  at: Instant;
+}
+
+/** iOS refuses a time that has passed by the moment it is handed over. */
+const SHORTEST_DELAY = SECOND;
+
+const inTurn = pLimit(1);
+/** What this run of the app has scheduled, so that an unchanged notification is left alone. */
+const scheduled = new Map<string, string>();
+
+/** Keeps a cancellation from overtaking what it cancels. A failure is reported and never stops the caller's work. */
+const onTray = (work: () => Promise<unknown>): Promise<void> => inTurn(work).then(() => undefined, reportFault);
+
+async function schedule({ at, ...notification }: ScheduledNotification): Promise<void> {
+  const signature = JSON.stringify([notification, at, Math.round(clock.offset / (2 * SECOND))]);
+  if (scheduled.get(notification.id) === signature) return;
+  const delay = elapsed(clock.now(), at);
+  await tray.post(notification, delay < SHORTEST_DELAY ? 0 : delay);
+  scheduled.set(notification.id, signature);
+}
+
+function unschedule(id: string): Promise<void> {
+  scheduled.delete(id);
+  return tray.unschedule(id);
+}
+
+export const showNotification = (notification: LocalNotification): Promise<void> =>
+  onTray(() => tray.post(notification, 0));
+
+export const scheduleNotification = (notification: ScheduledNotification): Promise<void> =>
+  onTray(() => schedule(notification));
+
+/** Makes these the only pending notifications whose ids start with `prefix`. Those already shown stay. */
+export const scheduleOnly = (prefix: string, notifications: readonly ScheduledNotification[]): Promise<void> =>
+  onTray(async () => {
+    const wanted = new Set(notifications.map(({ id }) => id));
+    for (const id of await tray.pendingIds()) if (id.startsWith(prefix) && !wanted.has(id)) await unschedule(id);
+    for (const notification of notifications) await schedule(notification);
+  });
+
+/** Removes it, whether it is pending or shown. */
+export const cancelNotification = (id: string): Promise<void> =>
+  onTray(() => Promise.all([unschedule(id), tray.dismiss(id)]));
+
+/** For when the person whom they were meant for has left. */
+export const clearNotifications = (): Promise<void> =>
+  onTray(() => {
+    scheduled.clear();
+    return tray.clear();
+  });
+
+export const onNotificationOpened = tray.onOpened;
+
+/** Null until the system has answered. */
+export const useNotificationPermission = create<Permission | null>(() => null);
+
+export async function checkNotificationPermission({ ask = false } = {}): Promise<Permission> {
+  const permission = await tray.permission(ask);
+  useNotificationPermission.setState(permission, true);
+  return permission;
+}
