@@ -1,5 +1,5 @@
 import { wasAbsent, type Patient } from '../patients/schema';
-import { before, compareInstants, isWithin, MINUTE, type Instant, type Period } from '../time/instants';
+import { after, before, compareInstants, isWithin, MINUTE, type Instant, type Period } from '../time/instants';
 import { timesWithin, type FacilityZones } from './dueTimes';
 import { withChangesApplied } from './orders';
 import type { DoseMark, DoseStatus, Medication } from './schema';
@@ -71,6 +71,18 @@ export function listDoses(records: DoseRecords, period: Period, facility: Facili
     }
   }
   return doses.sort((a, b) => compareInstants(a.dueAt, b.dueAt));
+}
+
+/** That medicine's dose at that time, under whichever of its orders. */
+export function doseAt(
+  { seriesId }: Medication,
+  dueAt: Instant,
+  records: DoseRecords,
+  facility: FacilityZones,
+  now: Instant,
+): Dose | undefined {
+  const doses = listDoses(records, { from: dueAt, to: after(dueAt, 1) }, facility, now);
+  return doses.find(({ order }) => order.seriesId === seriesId);
 }
 
 export interface ShareGiven extends Record<Exclude<DoseStatus, 'due'>, number> {

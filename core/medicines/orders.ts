@@ -1,3 +1,6 @@
+import type { AllergyCheck } from '../allergies/check';
+import type { Allergy } from '../allergies/schema';
+import { fold } from '../text/fold';
 import type { Instant } from '../time/instants';
 import { dateIn } from '../time/zones';
 import type { Medication } from './schema';
@@ -21,3 +24,18 @@ export const currentOrders = (orders: readonly Medication[], now: Instant, timeZ
 /** The allergies that block this medicine and that nobody has overridden. */
 export const openConflicts = ({ conflictIds, overriddenIds }: Medication): string[] =>
   conflictIds.filter((allergyId) => !overriddenIds.includes(allergyId));
+
+export const blockingIds = ({ conflicts }: AllergyCheck<Allergy>): string[] =>
+  conflicts
+    .filter(({ level }) => level === 'block')
+    .map(({ allergy }) => allergy.id)
+    .sort();
+
+/** Without the orders that a change replaced: scheduled medicines by name, then as-needed ones. */
+export function latestOfEachMedicine(orders: readonly Medication[]): Medication[] {
+  const replaced = new Set(orders.map(({ seriesId, replacesId }) => `${seriesId}/${replacesId}`));
+  const rank = (order: Medication): string => `${order.asNeeded ? 1 : 0}${fold(order.name)} ${order.id}`;
+  return orders
+    .filter(({ seriesId, id }) => !replaced.has(`${seriesId}/${id}`))
+    .sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
+}

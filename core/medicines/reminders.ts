@@ -18,7 +18,9 @@ export interface Reminder {
   isLast: boolean;
 }
 
-type ReminderRecords = DoseRecords & { patients: readonly Pick<Patient, 'id' | 'absences' | 'room'>[] };
+interface ReminderRecords extends DoseRecords {
+  patients: readonly Pick<Patient, 'id' | 'absences' | 'room'>[];
+}
 
 /** The next time slots after `now` that still have an unmarked dose. */
 export function planReminders(records: ReminderRecords, facility: FacilityZones, now: Instant): Reminder[] {

@@ -1,6 +1,8 @@
+import { isInsulin } from '../drugs/medicine';
 import type { Wording } from '../languages/wording';
-import { addDays } from '../time/zones';
-import type { Medication } from './schema';
+import type { Instant } from '../time/instants';
+import { addDays, dateIn } from '../time/zones';
+import type { DoseMark, Medication } from './schema';
 
 const A_SUNDAY = '2023-01-01';
 
@@ -19,4 +21,22 @@ export function describeSchedule(
   }
   const days = weekdays?.map((weekday) => weekdayName(weekday, wording)).join(', ');
   return days ? `${times.join(', ')} · ${days}` : times.join(', ');
+}
+
+/** "Stopped 6 Jan 2027", "From 8 Jan 2027 · Until 15 Jan 2027", or nothing for an order that simply runs. */
+export function describeDates({ startDate, endDate, stoppedAt }: Medication, wording: Wording, now: Instant): string {
+  const { t, date, facility } = wording;
+  const today = dateIn(now, facility.timeZone);
+  if (stoppedAt) return t('medicines.dates.stopped', { date: date(dateIn(stoppedAt, facility.timeZone)) });
+  return [
+    startDate > today && t('medicines.dates.from', { date: date(startDate) }),
+    endDate && t(endDate < today ? 'medicines.dates.ended' : 'medicines.dates.until', { date: date(endDate) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function describeAmount({ amount }: DoseMark, order: Medication, { t, number }: Wording): string {
+  if (amount === null) return '';
+  return t(isInsulin(order) ? 'medicines.units' : 'medicines.amount', { count: amount, amount: number(amount) });
 }

@@ -1,5 +1,53 @@
 import { calls } from '../../core/api/calls';
-import { onList } from '../http/recordRoutes';
-import type { Route } from '../http/route';
+import * as field from '../../core/api/fields';
+import { Refusal } from '../../core/api/refusal';
+import type { DoseLog } from '../../core/medicines/calls';
+import { listDoses, type Dose } from '../../core/medicines/doses';
+import { after, DAY, elapsed, isWithin } from '../../core/time/instants';
+import { onRequest, type Route } from '../http/route';
+import { markRoutes } from './marks';
+import { orderRoutes } from './orders';
+import { marksBetween, ordersOf } from './queries';
 
-export const medicineRoutes: Route[] = [onList(calls.listMedications)];
+const MAX_DAYS = 366;
+/** A page holds whole days, as many as give about this many doses. */
+const DOSES_PER_PAGE = 10_000;
+
+const logOf = ({ order, dueAt, status, mark }: Dose): DoseLog => ({
+  id: mark?.id ?? null,
+  patientId: order.patientId,
+  medicationId: order.id,
+  dueAt,
+  status,
+  byStaff: mark?.byStaff ?? null,
+  at: mark?.at ?? null,
+});
+
+export const medicineRoutes: Route[] = [
+  ...orderRoutes,
+  ...markRoutes,
+
+  onRequest(calls.listDoses, async ({ actor, gate, db, now, query }) => {
+    const { patientId } = query;
+    if (elapsed(query.from, query.to) > MAX_DAYS * DAY) {
+      throw new Refusal('period_too_long', { field: 'to', values: { days: MAX_DAYS } });
+    }
+    const from = query.after ? field.instant.safeParse(query.after).data : query.from;
+    if (!from || (query.after && !isWithin(from, query))) throw new Refusal('invalid', { field: 'after' });
+
+    const patients = patientId ? [gate.linked('patient', patientId)] : await gate.list('patient');
+    const orders = patientId ? await ordersOf(db, patientId) : await gate.list('medication');
+    const dosesADay = orders.reduce(
+      (sum, { times, stoppedAt }) => sum + (stoppedAt && stoppedAt < from ? 0 : times.length),
+      1,
+    );
+    const pageEnd = after(from, Math.ceil(DOSES_PER_PAGE / dosesADay) * DAY);
+    const to = pageEnd < query.to ? pageEnd : query.to;
+    const marks = patientId
+      ? await marksBetween(db, patientId, from, to)
+      : await gate.list('doseMark', (all) => all.where('dueAt', '>=', from).where('dueAt', '<', to));
+
+    const doses = listDoses({ patients, orders, marks }, { from, to }, actor.facility, now);
+    return { items: doses.map(logOf), next: to < query.to ? to : null };
+  }),
+];

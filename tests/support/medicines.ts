@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { DoseMark, Medication } from '../../core/medicines/schema';
 
 let made = 0;
@@ -60,3 +61,14 @@ export const aChangeOf = (former: Medication, fields: Partial<Medication>): Medi
 
 /** A time on that day of May 2031, in UTC. */
 export const inMay = (day: number, time: string): string => `2031-05-${String(day).padStart(2, '0')}T${time}:00.000Z`;
+
+/** The request that orders the same metformin. */
+export const orderBody = (patient: { id: string }, fields = {}) => ({
+  id: randomUUID(),
+  patientId: patient.id,
+  name: 'metformin',
+  dose: '500 mg',
+  times: ['08:00'],
+  startDate: '2020-01-01',
+  ...fields,
+});
