@@ -1,9 +1,18 @@
 import type { ReactNode } from 'react';
 import type { Patient } from '../../core/patients/schema';
 import type { Reading } from '../../core/vitals/schema';
+import type { Metric } from '../../core/vitals/units';
+import { Sheet } from '../kit';
+import { useReadingEntry } from './useReadingEntry';
 
-export const AddReadingSheet = (_props: {
+interface AddReadingSheetProps {
   patient: Patient;
-  metric?: Reading['metric'];
+  metric?: Metric;
+  onSaved?: (reading: Reading) => void;
   onClose: () => void;
-}): ReactNode => null;
+}
+
+export function AddReadingSheet({ metric = 'glucose', ...entry }: AddReadingSheetProps): ReactNode {
+  const [content] = useReadingEntry({ ...entry, start: { metric } });
+  return <Sheet {...content} />;
+}

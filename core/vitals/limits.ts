@@ -17,7 +17,7 @@ export const DEFAULT_LIMITS: Limits = {
 export const WEIGHT_WINDOW = 7 * DAY;
 export const SEVERE_LOW_GLUCOSE = 54;
 const URGENT_PRESSURE = { systolicAbove: 210, systolicBelow: 90, diastolicAbove: 115 };
-const LARGEST_WEIGHT_CHANGE = 50;
+export const LARGEST_WEIGHT_CHANGE = 50;
 
 const range = (low: Range, high: Range = low): z.ZodType<Range, Range> =>
   z

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import * as field from '../api/fields';
 import { reporting } from '../api/refusal';
 import type { Instant } from '../time/instants';
-import { fromStored, metricOf, METRICS, STORED_UNIT, toStored, UNITS, type Metric, type Unit } from './units';
+import { metricOf, METRICS, shownBounds, STORED_UNIT, toStored, UNITS, type Metric, type Unit } from './units';
 
 export const CONTEXTS = ['fasting', 'pre-meal', 'post-meal', 'random'] as const;
 export type ReadingContext = (typeof CONTEXTS)[number];
@@ -23,6 +23,10 @@ export const MEASURABLE = {
 } as const satisfies Record<string, Range>;
 
 export type Measure = keyof typeof MEASURABLE;
+export const MEASURES = Object.keys(MEASURABLE) as Measure[];
+
+export const metricOfMeasure = (measure: Measure): Metric =>
+  measure === 'systolic' || measure === 'diastolic' ? 'bp' : measure;
 
 export interface Reading {
   id: string;
@@ -74,7 +78,7 @@ export const readingInput = z
       const value = toStored(typed, unit);
       const { low, high } = MEASURABLE[measure];
       if (value < low || value > high) {
-        const values = { min: fromStored(low, unit), max: fromStored(high, unit), unit };
+        const values = { ...shownBounds({ low, high }, unit), unit };
         context.addIssue(reporting('out_of_range', path, values));
       }
       return value;

@@ -34,5 +34,22 @@ export const toStored = (value: number, unit: Unit): number =>
 export const fromStored = (value: number, unit: Unit): number =>
   roundTo(value / SCALES[unit].inStoredUnits, decimalsOf(unit));
 
+/**
+ * For a limit on the change between two weights. Each of them was rounded, so their difference can be
+ * one step more than the same difference converted directly.
+ */
+export const storedCeiling = (value: number, unit: Unit): number =>
+  Math.ceil(roundTo(value * SCALES[unit].inStoredUnits * 100, 6)) / 100;
+
+/** The lowest and highest values in that unit that are stored within the range. */
+export function shownBounds({ low, high }: { low: number; high: number }, unit: Unit): { min: number; max: number } {
+  const step = 10 ** -decimalsOf(unit);
+  const [min, max] = [fromStored(low, unit), fromStored(high, unit)];
+  return {
+    min: toStored(min, unit) < low ? roundTo(min + step, 1) : min,
+    max: toStored(max, unit) > high ? roundTo(max - step, 1) : max,
+  };
+}
+
 export const shownUnit = (metric: Metric, { glucoseUnit, weightUnit }: UnitChoice): Unit =>
   metric === 'glucose' ? glucoseUnit : metric === 'weight' ? weightUnit : 'mmHg';

@@ -1,0 +1,1 @@
+export { PatientForm as default } from '../../components/patients/PatientForm';

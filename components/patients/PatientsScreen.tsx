@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { byName, byRoom, searchPatients } from '../../core/patients/roster';
+import { refresh, useRecord, useRecords } from '../../lib/cache';
+import { useNow } from '../../lib/clock';
+import { useWording } from '../../lib/wording';
+import { AddButton, EmptyState, List, Screen, SearchField, Segments } from '../kit';
+import { AddReadingSheet } from '../vitals/AddReadingSheet';
+import { NotLoaded } from './NotLoaded';
+import { PatientCard } from './PatientCard';
+import { useLookAlikes } from './usePatientLine';
+
+const ORDERS = ['room', 'name'] as const;
+type Order = (typeof ORDERS)[number];
+
+export function PatientsScreen(): ReactNode {
+  const { t } = useWording();
+  const now = useNow();
+  const patients = useRecords('patient');
+  const alike = useLookAlikes();
+  const [order, setOrder] = useState<Order>('room');
+  const [search, setSearch] = useState('');
+  const [refreshing, setRefreshing] = useState(false);
+  const [measuredId, setMeasuredId] = useState<string | null>(null);
+  const measured = useRecord('patient', measuredId);
+
+  const sorted = useMemo(() => [...patients.data].sort(order === 'name' ? byName : byRoom), [patients.data, order]);
+  const sought = useDeferredValue(search);
+  const found = useMemo(() => searchPatients(sorted, sought), [sorted, sought]);
+  const add = { label: t('patients.add'), onPress: () => router.push('/patients/new') };
+  const hasPatients = sorted.length > 0;
+
+  async function pull(): Promise<void> {
+    setRefreshing(true);
+    await refresh();
+    setRefreshing(false);
+  }
+
+  const empty = hasPatients ? (
+    <EmptyState icon="search" title={t('patients.noMatch.title')} message={t('patients.noMatch.message')} />
+  ) : patients.status === 'ready' ? (
+    <EmptyState
+      icon="people-outline"
+      title={t('patients.empty.title')}
+      message={t('patients.empty.message')}
+      action={{ ...add, icon: 'add' }}
+    />
+  ) : (
+    <NotLoaded {...patients} />
+  );
+
+  return (
+    <Screen tab scroll={false} title={t('kit.tabs.patients')} floating={hasPatients && <AddButton {...add} />}>
+      <List
+        data={found}
+        keyExtractor={({ id }) => id}
+        refreshing={refreshing}
+        onRefresh={pull}
+        ListEmptyComponent={empty}
+        ListHeaderComponent={
+          hasPatients ? (
+            <View className="gap-3">
+              <SearchField label={t('patients.search')} value={search} onChange={setSearch} />
+              <Segments
+                label={t('patients.order.label')}
+                options={ORDERS.map((value) => ({ value, label: t(`patients.order.${value}`) }))}
+                value={order}
+                onChange={setOrder}
+              />
+            </View>
+          ) : null
+        }
+        renderItem={({ item }) => (
+          <PatientCard patient={item} now={now} hasLookAlike={alike.has(item.id)} onAddReading={setMeasuredId} />
+        )}
+      />
+      {measured && <AddReadingSheet patient={measured} onClose={() => setMeasuredId(null)} />}
+    </Screen>
+  );
+}

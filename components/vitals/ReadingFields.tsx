@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Patient } from '../../core/patients/schema';
+import type { Reading } from '../../core/vitals/schema';
+import type { Metric } from '../../core/vitals/units';
+import { formatValue } from '../../core/vitals/wording';
+import { useTheme } from '../../lib/theme';
+import { useWording } from '../../lib/wording';
+import { InstrumentCapture } from '../devices/InstrumentCapture';
+import { Button, MomentField, PickerField, TextField } from '../kit';
+import { contextOptions, metricOptions } from './choices';
+import type { ReadingForm } from './useReadingForm';
+import { ValueFields } from './ValueFields';
+
+/** Below these widths the two pickers would cut their words, so they take a line each. */
+const PICKER_WIDTH = { type: 128, context: 204 };
+
+export function ReadingFields({ form, patient }: { form: ReadingForm; patient: Patient }): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const { scale } = useTheme();
+  const { metric, note } = form.values;
+  const [noting, setNoting] = useState(false);
+
+  function fill(value1: string, value2: string): void {
+    form.set('value1', value1);
+    form.set('value2', value2);
+  }
+
+  function chooseMetric(next: Metric): void {
+    if (next === metric) return;
+    // Digits typed for one vital would be a wrong reading of another.
+    fill('', '');
+    form.set('metric', next);
+  }
+
+  function takeMeasured({ value1, value2 }: Pick<Reading, 'value1' | 'value2'>): void {
+    fill(formatValue(value1, metric, wording), value2 === null ? '' : formatValue(value2, metric, wording));
+  }
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <View className="grow" style={{ flexBasis: PICKER_WIDTH.type * scale }}>
+          <PickerField
+            label={t('vitals.entry.type')}
+            options={metricOptions(t)}
+            value={metric}
+            onChange={chooseMetric}
+          />
+        </View>
+        {metric === 'glucose' && (
+          <View className="grow" style={{ flexBasis: PICKER_WIDTH.context * scale }}>
+            <PickerField label={t('vitals.entry.context')} options={contextOptions(t)} {...form.field('context')} />
+          </View>
+        )}
+      </View>
+      <ValueFields key={metric} autoFocus form={form} limits={patient.limits} />
+      {metric !== 'glucose' && (
+        <InstrumentCapture key={`${metric} capture`} patient={patient} metric={metric} onMeasured={takeMeasured} />
+      )}
+      <MomentField label={t('vitals.entry.time')} {...form.field('takenAt')} value={form.takenAt} />
+      {noting || note ? (
+        <TextField label={t('common.optionalNote')} multiline autoFocus={noting} {...form.field('note')} />
+      ) : (
+        <Button
+          compact
+          variant="quiet"
+          icon="create-outline"
+          className="-my-2 -ml-3 self-start"
+          label={t('vitals.entry.addNote')}
+          onPress={() => setNoting(true)}
+        />
+      )}
+    </>
+  );
+}
