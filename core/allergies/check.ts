@@ -1,10 +1,11 @@
 import { membersOf, substanceNamed } from '../drugs/catalogue';
 import { identifyMedicine } from '../drugs/medicine';
-import { resolve, type Resolution } from '../drugs/resolve';
+import type { Resolution } from '../drugs/resolve';
 import type { Named } from '../drugs/schema';
 import { soundOf } from '../drugs/spelling';
 import { fold } from '../text/fold';
 import type { Instant } from '../time/instants';
+import { identifyAllergen } from './allergens';
 import { linkBetween, type Link } from './crossReactions';
 import type { Verdict } from './schema';
 
@@ -28,9 +29,6 @@ export interface AllergyCheck<Allergy extends Checkable = Checkable> {
 }
 
 const SHORTEST_NAME = 4;
-
-export const identifyAllergen = ({ allergen, rxcui }: Checkable): Resolution =>
-  resolve({ name: allergen, rxcui }, 'allergen');
 
 const rank = ({ level, why }: Link): number => (why === 'sameIngredient' ? 0 : level === 'block' ? 1 : 2);
 const gravestFirst = <Item extends Link>(links: Item[]): Item[] => [...links].sort((a, b) => rank(a) - rank(b));
@@ -77,7 +75,7 @@ export function checkAllergies<Allergy extends Checkable>(
   let unknownMedicine = !drug.complete;
 
   for (const allergy of allergies.filter(({ removedAt }) => !removedAt)) {
-    const allergen = identifyAllergen(allergy);
+    const allergen = identifyAllergen(allergy.allergen, allergy.rxcui);
     const allergens = [...allergen.ingredients, ...allergen.classes];
     const ofClasses = drug.classes.map((classId) => linksToClass(allergens, classId));
     const [link] = gravestFirst([

@@ -2,6 +2,7 @@ import type { Language } from '../languages';
 import { classWithId, distinct, lineageOf, PRECAUTIONS, substanceNamed } from './catalogue';
 import { resolve, type Resolution } from './resolve';
 import type { Meaning, Named } from './schema';
+import { labelOf } from './wording';
 
 export const identifyMedicine = (medicine: Named): Resolution => resolve(medicine, 'medicine');
 
@@ -34,3 +35,19 @@ export function precautionsOf(meaning: Meaning, language: Language): string[] {
 /** One sentence each; none for a medicine that the catalogue lacks. */
 export const precautionsFor = (medicine: Named, language: Language): string[] =>
   precautionsOf(identifyMedicine(medicine), language);
+
+/** What the catalogue says of a medicine besides its precautions. A combination has no brands or code of its own. */
+export function factsAbout(
+  medicine: Named,
+  language: Language,
+): Record<'contains' | 'classes' | 'brands' | 'code', string[]> {
+  const { ingredients, contains } = identifyMedicine(medicine);
+  const entries = ingredients.flatMap((ingredient) => substanceNamed(ingredient) ?? []);
+  const [only] = entries.length === 1 ? entries : [];
+  return {
+    contains: [...ingredients, ...contains],
+    classes: distinct(entries.flatMap(({ classes = [] }) => classes.slice(0, 1))).map((id) => labelOf(id, language)),
+    brands: only?.brands ?? [],
+    code: only?.rxcui ? [only.rxcui] : [],
+  };
+}

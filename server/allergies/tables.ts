@@ -15,6 +15,8 @@ export const allergyTables: TableSet = {
         enteredBy: TEXT,
         enteredAt: TEXT,
         removedAt: TEXT_OR_NULL,
+        removedBy: TEXT_OR_NULL,
+        removalReason: TEXT_OR_NULL,
       },
       [{ on: ['patientId'] }],
     );

@@ -1,0 +1,1 @@
+export { DrugLookupScreen as default } from '../components/drugs/DrugLookupScreen';
