@@ -58,7 +58,13 @@ export function AllergySheet({ patient, allergy, onClose }: AllergySheetProps): 
         value={form.values.severity ?? null}
       />
       {allergy && (
-        <Button compact variant="quietDanger" icon="trash-outline" label={t('allergies.remove')} onPress={() => setRemoving(true)} />
+        <Button
+          compact
+          variant="quietDanger"
+          icon="trash-outline"
+          label={t('allergies.remove')}
+          onPress={() => setRemoving(true)}
+        />
       )}
       {allergy && removing && (
         <NoteSheet

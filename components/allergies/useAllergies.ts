@@ -18,6 +18,8 @@ export function useAffectedMedicines(patientId: string, allergy: Checkable): Rec
   const { facility } = useWording();
   const orders = currentOrders(useRecordsOf('medication', patientId).data, useNow(), facility.timeZone);
   const named = (level: Level): string =>
-    [...new Set(orders.filter((order) => checkAllergies([allergy], order).verdict === level).map(({ name }) => name))].join(', ');
+    [
+      ...new Set(orders.filter((order) => checkAllergies([allergy], order).verdict === level).map(({ name }) => name)),
+    ].join(', ');
   return { block: named('block'), caution: named('caution') };
 }

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { capitalised } from '../../core/allergies/wording';
 import { MAX_NAME } from '../../core/api/fields';
 import { identifyMedicine } from '../../core/drugs/medicine';
 import type { Drug } from '../../core/drugs/schema';
 import { searchDrugs } from '../../core/drugs/search';
-import { capitalised } from '../../core/drugs/wording';
 import { fold } from '../../core/text/fold';
 import { useWording } from '../../lib/wording';
 import { Row, RowGroup, SearchField, Text } from '../kit';

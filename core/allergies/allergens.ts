@@ -4,7 +4,7 @@ import { allTerms, type Term } from '../drugs/lexicon';
 import { resolve, type Resolution } from '../drugs/resolve';
 import { completionsOf } from '../drugs/search';
 import { phraseOf } from '../drugs/spelling';
-import { capitalised } from '../drugs/wording';
+import { capitalised } from './wording';
 
 const MAX_SUGGESTIONS = 4;
 const SHORTEST_SUGGESTED = 2;

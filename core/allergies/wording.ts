@@ -1,9 +1,11 @@
-import { capitalised, labelOf } from '../drugs/wording';
+import { labelOf } from '../drugs/wording';
 import type { Wording } from '../languages/wording';
 import type { Link } from './crossReactions';
 import type { Allergy } from './schema';
 
 type Words = Pick<Wording, 't' | 'language'>;
+
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Why the medicine conflicts, in a sentence or two. */
 export function explainConflict({ why, allergen, ingredient, group }: Link, { t, language }: Words): string {

@@ -7,5 +7,3 @@ export const labelOf = (id: string, language: Language): string => classWithId(i
 
 export const namesIn = ({ ingredients, classes }: Omit<Meaning, 'contains'>, language: Language): string =>
   [...ingredients, ...classes].map((id) => labelOf(id, language)).join(', ');
-
-export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

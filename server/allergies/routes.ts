@@ -1,5 +1,49 @@
+import { checkAllergies } from '../../core/allergies/check';
+import type { Allergy } from '../../core/allergies/schema';
+import { explainConflict } from '../../core/allergies/wording';
 import { calls } from '../../core/api/calls';
-import { onList } from '../http/recordRoutes';
-import type { Route } from '../http/route';
+import { searchDrugs } from '../../core/drugs/search';
+import { notFound } from '../access/gate';
+import { onChange, onCreate, onList, wholeList, type RecordContext } from '../http/recordRoutes';
+import { onRequest, type Route } from '../http/route';
 
-export const allergyRoutes: Route[] = [onList(calls.listAllergies, (query) => query.where('removedAt', 'is', null))];
+async function afterChange(allergy: Allergy, context: RecordContext): Promise<void> {
+  const patient = await context.write.lockPatient(allergy.patientId);
+  if (!patient) throw notFound();
+  // Also on a removal: an empty list must not bring back an answer that the allergy contradicted.
+  await context.write.update('patient', patient, { noKnownAllergies: false });
+}
+
+export const allergyRoutes: Route[] = [
+  onRequest(calls.searchDrugs, async ({ query, language }) => wholeList(searchDrugs(query.q, language))),
+
+  onRequest(calls.checkAllergens, async ({ body, t, language }) => {
+    const allergies = body.allergens.map((allergen) => ({ allergen }));
+    const { verdict, conflicts, unknownAllergies, unknownMedicine } = checkAllergies(allergies, {
+      name: body.medicine,
+    });
+    return {
+      verdict,
+      reasons: conflicts.map((conflict) => {
+        const { allergy, level, why, ingredient } = conflict;
+        return {
+          allergen: allergy.allergen,
+          level,
+          why,
+          ingredient,
+          message: explainConflict(conflict, { t, language }),
+        };
+      }),
+      unknownAllergens: unknownAllergies.map(({ allergen }) => allergen),
+      unknownMedicine,
+    };
+  }),
+
+  onList(calls.listAllergies, (query) => query.where('removedAt', 'is', null)),
+
+  onCreate(calls.addAllergy, { after: afterChange }),
+
+  onChange(calls.editAllergy, { after: (allergy, _previous, context) => afterChange(allergy, context) }),
+
+  onChange(calls.removeAllergy, { after: (allergy, _previous, context) => afterChange(allergy, context) }),
+];

@@ -57,7 +57,8 @@ export const allergies = {
     unchecked: 'Unchecked',
     clear: 'No conflict with the recorded allergies',
     additives: 'Dyes and fillers vary by maker and are not checked.',
-    unknownMedicine: 'The catalogue cannot tell everything that this medicine contains. Check it against the allergies yourself.',
+    unknownMedicine:
+      'The catalogue cannot tell everything that this medicine contains. Check it against the allergies yourself.',
     unknownAllergies: 'Not recognized: {{names}}. Check this medicine against that yourself.',
     offline: 'There is no connection, so names were matched on this device only. The check runs again when it syncs.',
     notLoaded: 'This patient’s allergies have not loaded. The check runs again when it syncs.',

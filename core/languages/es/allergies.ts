@@ -44,7 +44,8 @@ export const allergies: typeof english = {
   recorded: 'Registrada el {{date}}',
   remove: 'Eliminar alergia',
   removeTitle: '¿Eliminar {{allergen}}?',
-  removeMessage: 'Los medicamentos dejarán de comprobarse frente a ella. Quedará registrado quién la eliminó y por qué.',
+  removeMessage:
+    'Los medicamentos dejarán de comprobarse frente a ella. Quedará registrado quién la eliminó y por qué.',
   removed: 'Alergia eliminada',
   summary: 'Alergias: {{names}}',
   noneKnown: 'Sin alergias conocidas',
@@ -61,7 +62,8 @@ export const allergies: typeof english = {
     additives: 'Los colorantes y excipientes varían según el fabricante y no se comprueban.',
     unknownMedicine: 'El catálogo no sabe todo lo que contiene este medicamento. Compárelo usted con las alergias.',
     unknownAllergies: 'No se reconoce: {{names}}. Compárelo usted con este medicamento.',
-    offline: 'No hay conexión: los nombres solo se compararon en este dispositivo. Se comprobará de nuevo al sincronizar.',
+    offline:
+      'No hay conexión: los nombres solo se compararon en este dispositivo. Se comprobará de nuevo al sincronizar.',
     notLoaded: 'Las alergias de este paciente no se han cargado. Se comprobará de nuevo al sincronizar.',
     askFirst: 'Pregunte por las alergias antes de la primera dosis.',
   },
@@ -74,7 +76,8 @@ export const allergies: typeof english = {
     notListed: 'No está en el catálogo: no se puede comprobar del todo',
     noMatch: 'Ningún medicamento coincide. Revise la ortografía.',
     precautions: 'Precauciones',
-    noPrecautions: 'El catálogo no tiene precauciones para este medicamento. Lea el prospecto o pregunte a la farmacia.',
+    noPrecautions:
+      'El catálogo no tiene precauciones para este medicamento. Lea el prospecto o pregunte a la farmacia.',
     partlyKnown: 'Parte de este nombre no está en el catálogo. Estas precauciones cubren: {{names}}.',
     contains: 'Contiene',
     classes: 'Grupo',
