@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../components/kit';
-import { useWording } from '../../lib/wording';
-
-export default function DevicesTab(): ReactNode {
-  const { t } = useWording();
-  return <Screen tab title={t('kit.tabs.devices')} />;
-}
+export { DevicesScreen as default } from '../../components/devices/DevicesScreen';

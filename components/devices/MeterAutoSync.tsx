@@ -1,3 +1,44 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import type { Device } from '../../core/devices/schema';
+import { formatReading } from '../../core/vitals/wording';
+import { useHasAutoSyncMeters, watchForMeters } from '../../lib/bluetooth/autoSync';
+import { useDemoCheck, useRadio, useRadioState } from '../../lib/bluetooth/chosenRadio';
+import type { SyncPlan } from '../../lib/bluetooth/syncPlan';
+import { recordNow } from '../../lib/cache';
+import { useWording } from '../../lib/wording';
+import { showMessage } from '../kit';
+import { syncHeadline, syncRemarks } from './wording';
 
-export const MeterAutoSync = (): ReactNode => null;
+function onAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** While the app is open, syncs each paired meter that comes near, and says what came of it. */
+export function MeterAutoSync(): ReactNode {
+  const wording = useWording();
+  const radio = useRadio();
+  const isReady = useRadioState(useHasAutoSyncMeters()) === 'ready';
+  const isOpen = useSyncExternalStore(onAppState, () => AppState.currentState !== 'background');
+  useDemoCheck();
+
+  const announce = useEffectEvent((device: Device, { readings, report: { summary, checkpoint } }: SyncPlan) => {
+    if (checkpoint?.seqKey === device.checkpoint?.seqKey) return;
+    const [only] = readings.length === 1 ? readings : [];
+    const outcome = only ? formatReading(only, wording) : syncHeadline(summary, wording);
+    const name = recordNow('patient', device.patientId)?.name ?? '';
+    showMessage(
+      [wording.t('devices.summary.automatic', { name, outcome }), ...syncRemarks(summary, wording)].join('. '),
+    );
+  });
+
+  useEffect(() => {
+    if (!isReady || !isOpen) return;
+    const stop = new AbortController();
+    void watchForMeters(radio, stop.signal, (device, plan) => announce(device, plan));
+    return () => stop.abort();
+  }, [radio, isReady, isOpen]);
+
+  return null;
+}

@@ -27,6 +27,9 @@ export const localTimeAt = (instant: Instant, timeZone: string): LocalTime =>
 
 const msBetween = (from: LocalTime, to: LocalTime): number => localTimeMs(to) - localTimeMs(from);
 
+export const isRightTime = (time: LocalTime, at: Instant, timeZone: string): boolean =>
+  Math.abs(msBetween(time, localTimeAt(at, timeZone))) <= CLOCK_TOLERANCE;
+
 function atFaceValue(time: LocalTime, { now, timeZone }: SyncMoment): Instant {
   // In the hour that the clocks repeat, a test just taken belongs to the occurrence that is under way.
   const age = msBetween(time, localTimeAt(now, timeZone));
@@ -40,9 +43,7 @@ const isFuture = (instant: Instant, now: Instant): boolean =>
 /** A meter that cannot tell its clock is believed when its newest record falls where a new record should. */
 function isClockRight(clock: MeterClock, records: readonly MeterRecord[], moment: SyncMoment): boolean {
   if (clock === 'unreadable') return false;
-  if (clock !== 'absent') {
-    return Math.abs(msBetween(clock.shows, localTimeAt(clock.at, moment.timeZone))) <= CLOCK_TOLERANCE;
-  }
+  if (clock !== 'absent') return isRightTime(clock.shows, clock.at, moment.timeZone);
   const newest = records.at(-1)?.localTime;
   if (!newest) return records.length === 0;
   const takenAt = atFaceValue(newest, moment);

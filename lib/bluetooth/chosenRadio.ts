@@ -52,7 +52,7 @@ export function useIsDemo(): boolean {
   return useRadioMemory(({ demoFacilityId }) => demoFacilityId === facilityId);
 }
 
-const simulatedRadio = (): SimulatedRadio =>
+export const simulatedRadio = (): SimulatedRadio =>
   (globalThis.simulatedRadio ??= demoRadio(() => localTimeAt(now(), facilityNow().timeZone)));
 
 export const useRadio = (): Radio => (useIsDemo() ? simulatedRadio() : phoneRadio);

@@ -15,40 +15,40 @@ const PAUSE_AFTER_LAST = 1.5 * SECOND;
 export type InstrumentMetric = 'bp' | 'weight';
 
 /** In stored units. */
-export interface InstrumentResult {
+interface Measured {
   value1: number;
   value2: number | null;
   /** The instrument's own time for it, where it has a clock. */
   localTime: LocalTime | null;
 }
 
-const INSTRUMENTS: Record<
-  InstrumentMetric,
-  { source: Characteristic; read: (bytes: Uint8Array) => InstrumentResult | null }
-> = {
-  bp: {
-    source: GATT.pressure,
-    read(bytes) {
-      const record = decodePressure(bytes);
-      if (!record?.systolic || !record.diastolic) return null;
-      const { systolic, diastolic, localTime } = record;
-      return { value1: toStored(systolic, 'mmHg'), value2: toStored(diastolic, 'mmHg'), localTime };
+export type InstrumentResult = Measured & { name: string | null };
+
+const INSTRUMENTS: Record<InstrumentMetric, { source: Characteristic; read: (bytes: Uint8Array) => Measured | null }> =
+  {
+    bp: {
+      source: GATT.pressure,
+      read(bytes) {
+        const record = decodePressure(bytes);
+        if (!record?.systolic || !record.diastolic) return null;
+        const { systolic, diastolic, localTime } = record;
+        return { value1: toStored(systolic, 'mmHg'), value2: toStored(diastolic, 'mmHg'), localTime };
+      },
     },
-  },
-  weight: {
-    source: GATT.weight,
-    read(bytes) {
-      const record = decodeWeight(bytes);
-      return record?.kg ? { value1: toStored(record.kg, 'kg'), value2: null, localTime: record.localTime } : null;
+    weight: {
+      source: GATT.weight,
+      read(bytes) {
+        const record = decodeWeight(bytes);
+        return record?.kg ? { value1: toStored(record.kg, 'kg'), value2: null, localTime: record.localTime } : null;
+      },
     },
-  },
-};
+  };
 
 async function lastPacket(link: Link, source: Characteristic, signal: AbortSignal): Promise<Uint8Array | null> {
   if (!link.has(source)) throw new RadioError('own_protocol');
   let last: Uint8Array | null = null;
   let pauseTimer: ReturnType<typeof setTimeout> | undefined;
-  await listenFor<void>(signal, { ms: MEASURING_TIME, then: undefined }, (resolve, reject) => {
+  await listenFor<undefined>(signal, { ms: MEASURING_TIME, then: undefined }, (resolve, reject) => {
     const onPacket = (bytes: Uint8Array): void => {
       last = bytes;
       clearTimeout(pauseTimer);
@@ -56,7 +56,7 @@ async function lastPacket(link: Link, source: Characteristic, signal: AbortSigna
     };
     // Many instruments switch off as soon as they have sent.
     return link.subscribe(source, onPacket, (error) =>
-      last && hasProblem(error, 'link_lost') ? resolve() : reject(error),
+      last && hasProblem(error, 'link_lost') ? resolve(undefined) : reject(error),
     );
   }).finally(() => clearTimeout(pauseTimer));
   return last;
@@ -67,7 +67,7 @@ export async function readInstrument(
   radio: Radio,
   metric: InstrumentMetric,
   watcher: Watcher,
-): Promise<InstrumentResult & { name: string | null }> {
+): Promise<InstrumentResult> {
   const { source, read } = INSTRUMENTS[metric];
   const { signal } = watcher;
   const advert = await findNearby(

@@ -12,7 +12,7 @@ import { facilityNow } from '../session';
 import { hwIdAt, rememberAddress } from './chosenRadio';
 import { downloadMeter, type Download } from './download';
 import type { Watcher } from './progress';
-import { hasProblem, type Radio } from './radio';
+import { hasProblem, RadioError, type Radio } from './radio';
 import { planSync, type SyncPlan } from './syncPlan';
 import { inForeground } from './turns';
 import { findNearby, listenFor } from './waiting';
@@ -58,16 +58,20 @@ export const scanForMeters = (radio: Radio, signal: AbortSignal, onSeen: (advert
 /** Reads a meter whole before its patient is chosen, since it stays within reach for a short while only. */
 export const readNewMeter = (radio: Radio, advert: Advert, watcher: Watcher): Promise<Download> =>
   inForeground(radio, watcher.signal, async () => {
+    if (meterProtocol(advert) === 'own') throw new RadioError('own_protocol');
     const download = await downloadMeter(radio, advert, { ...watcher, expected: null, now });
     if (download.interruption) throw download.interruption;
     rememberAddress(advert.address, download.identity.hwId);
     return download;
   });
 
-export async function pairMeter(download: Download, id: string, patientId: string): Promise<SyncResult> {
+export async function pairMeter(download: Download, patientId: string): Promise<SyncResult> {
   const { hwId, name } = download.identity;
   const advertisedName = download.advert.name?.replaceAll('\0', '').trim() || null;
-  return conclude(await pairDevice({ id, patientId, kind: 'glucometer', hwId, name, advertisedName }), download);
+  return conclude(
+    await pairDevice({ id: newId(), patientId, kind: 'glucometer', hwId, name, advertisedName }),
+    download,
+  );
 }
 
 async function findAndDownload(radio: Radio, device: Device, watcher: Watcher): Promise<Download> {

@@ -33,7 +33,7 @@ export async function listenFor<Value>(
 }
 
 export const pause = (ms: number, signal: AbortSignal): Promise<void> =>
-  listenFor<void>(signal, { ms, then: undefined });
+  listenFor<undefined>(signal, { ms, then: undefined });
 
 interface Patience {
   on: RadioProblem;

@@ -1,13 +1,6 @@
 export const devices = {
   kinds: { glucometer: 'Glucometer', wearable: 'Wearable' },
-  filters: {
-    label: 'Show',
-    all: 'All',
-    glucometer: 'Glucometers',
-    wearable: 'Wearables',
-    attention: 'Needs attention',
-  },
-  search: 'Search by patient, room or device',
+  search: 'Search patient or device',
   noMatch: 'No devices match',
   empty: {
     title: 'No devices yet',
@@ -69,10 +62,10 @@ export const devices = {
   },
   openSettings: 'Open settings',
   enterByHand: 'Enter reading by hand',
-  choosePatient: 'Choose a patient',
-  searchPatients: 'Search by name or room',
-  noPatients: 'No patients found',
+  patient: 'Patient',
+  continue: 'Continue',
   scan: {
+    pair: 'Pair',
     instruction: 'Put the meter in pairing mode and hold it near the phone.',
     nearby: 'Nearby meters',
     searching: 'Searching…',
@@ -83,7 +76,7 @@ export const devices = {
     whose: 'Whose meter is this?',
     alreadyPaired: 'This meter is already paired with {{name}}.',
     openDevice: 'Open its page',
-    paired: 'Paired with {{name}}',
+    paired: 'Meter paired',
   },
   progress: {
     searching: 'Looking for the meter…',
@@ -109,7 +102,6 @@ export const devices = {
     readings_one: '{{count}} new reading',
     readings_other: '{{count}} new readings',
     nothingNew: 'No new readings',
-    latest: 'Latest reading',
     timeUncertain_one: '{{count}} reading has an uncertain time',
     timeUncertain_other: '{{count}} readings have an uncertain time',
     controls_one: '{{count}} control test left out',
@@ -124,7 +116,7 @@ export const devices = {
     restarted: 'The meter’s numbering restarted, so all its records were read again. None is saved twice',
     incomplete: 'The connection was lost before the end. Sync again for the rest',
     syncAgain: 'Sync again',
-    automatic: '{{name}}: {{outcome}} from the meter',
+    automatic: '{{name}}’s meter synced: {{outcome}}',
   },
   page: {
     gone: 'This device is no longer paired',
@@ -132,15 +124,14 @@ export const devices = {
     noActivity: 'Nothing yet. Syncs and reports appear here.',
     fall: 'Fall detected',
     checkIn: 'Checked in',
-    syncedBy: 'Synced by {{name}}',
+    showMore: 'Show more',
     manage: 'Manage',
     openPatient: 'Open patient',
     move: 'Move to another patient',
-    moveQuestion: 'Move to {{name}}?',
     moveMessage: {
       glucometer:
         'Sync first if it may hold new readings of {{former}}. Saved readings stay with {{former}}, and the next sync asks whose the others are.',
-      wearable: 'Its falls and calls will then be reported for {{name}}. Its secret keeps working.',
+      wearable: 'Its falls and calls will then be reported for the new patient. Its secret keeps working.',
     },
     moveConfirm: 'Move',
     moved: 'Moved to {{name}}',
@@ -153,7 +144,6 @@ export const devices = {
     unpaired: 'Device unpaired',
   },
   wearable: {
-    patient: 'Patient',
     serial: 'Serial number',
     serialHint: 'As printed on the wearable',
     name: 'Name (optional)',

@@ -2,13 +2,6 @@ import type { devices as english } from '../en/devices';
 
 export const devices: typeof english = {
   kinds: { glucometer: 'Glucómetro', wearable: 'Sensor personal' },
-  filters: {
-    label: 'Mostrar',
-    all: 'Todos',
-    glucometer: 'Glucómetros',
-    wearable: 'Sensores',
-    attention: 'Requieren atención',
-  },
   search: 'Buscar paciente o dispositivo',
   noMatch: 'Ningún dispositivo coincide',
   empty: {
@@ -76,10 +69,10 @@ export const devices: typeof english = {
   },
   openSettings: 'Abrir ajustes',
   enterByHand: 'Anotar lectura a mano',
-  choosePatient: 'Elija un paciente',
-  searchPatients: 'Buscar por nombre o habitación',
-  noPatients: 'No se encontraron pacientes',
+  patient: 'Paciente',
+  continue: 'Continuar',
   scan: {
+    pair: 'Vincular',
     instruction: 'Ponga el glucómetro en modo de vinculación y acérquelo al teléfono.',
     nearby: 'Glucómetros cercanos',
     searching: 'Buscando…',
@@ -90,7 +83,7 @@ export const devices: typeof english = {
     whose: '¿De quién es?',
     alreadyPaired: 'Este glucómetro ya está vinculado a {{name}}.',
     openDevice: 'Abrir su página',
-    paired: 'Vinculado a {{name}}',
+    paired: 'Glucómetro vinculado',
   },
   progress: {
     searching: 'Buscando el glucómetro…',
@@ -106,7 +99,7 @@ export const devices: typeof english = {
     question_one: 'El glucómetro tiene 1 lectura. ¿Es de {{name}}?',
     question_other: 'El glucómetro tiene {{count}} lecturas. ¿Son de {{name}}?',
     warning: 'Las lecturas que descarte no se guardarán nunca.',
-    earlier: 'y {{count}} más, desde: {{day}}',
+    earlier: 'y {{count}} más, desde el {{day}}',
     all_one: 'Sí, guardarla',
     all_other: 'Sí, guardar las {{count}}',
     latest: 'Solo la última',
@@ -116,7 +109,6 @@ export const devices: typeof english = {
     readings_one: '{{count}} lectura nueva',
     readings_other: '{{count}} lecturas nuevas',
     nothingNew: 'No hay lecturas nuevas',
-    latest: 'Última lectura',
     timeUncertain_one: '{{count}} lectura tiene una hora dudosa',
     timeUncertain_other: '{{count}} lecturas tienen una hora dudosa',
     controls_one: '{{count}} prueba de control omitida',
@@ -132,7 +124,7 @@ export const devices: typeof english = {
       'La numeración del glucómetro se reinició y se releyeron todos sus registros. Ninguno se guarda dos veces',
     incomplete: 'La conexión se perdió antes de terminar. Sincronice de nuevo para obtener el resto',
     syncAgain: 'Sincronizar de nuevo',
-    automatic: '{{name}}: {{outcome}} del glucómetro',
+    automatic: 'Glucómetro de {{name}} sincronizado: {{outcome}}',
   },
   page: {
     gone: 'Este dispositivo ya no está vinculado',
@@ -140,15 +132,14 @@ export const devices: typeof english = {
     noActivity: 'Todavía nada. Aquí aparecerán las sincronizaciones y los avisos.',
     fall: 'Caída detectada',
     checkIn: 'Señal recibida',
-    syncedBy: 'Sincronizado por {{name}}',
+    showMore: 'Ver más',
     manage: 'Gestionar',
     openPatient: 'Abrir paciente',
     move: 'Pasar a otro paciente',
-    moveQuestion: '¿Pasarlo a {{name}}?',
     moveMessage: {
       glucometer:
         'Sincronice antes si puede tener lecturas nuevas de {{former}}. Las guardadas siguen siendo de {{former}}, y la próxima sincronización preguntará de quién son las demás.',
-      wearable: 'Sus caídas y llamadas se notificarán entonces como de {{name}}. Su clave sigue funcionando.',
+      wearable: 'Sus caídas y llamadas se notificarán entonces como del nuevo paciente. Su clave sigue funcionando.',
     },
     moveConfirm: 'Pasar',
     moved: 'Pasado a {{name}}',
@@ -161,7 +152,6 @@ export const devices: typeof english = {
     unpaired: 'Dispositivo desvinculado',
   },
   wearable: {
-    patient: 'Paciente',
     serial: 'Número de serie',
     serialHint: 'Tal como aparece en el sensor',
     name: 'Nombre (opcional)',

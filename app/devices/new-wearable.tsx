@@ -1,0 +1,1 @@
+export { NewWearableScreen as default } from '../../components/devices/NewWearableScreen';
