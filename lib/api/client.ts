@@ -1,5 +1,5 @@
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
-import type { AnswerOf, BodyInputOf, Call, Page, QueryOf } from '../../core/api/call';
+import { pathOf, type AnswerOf, type BodyInputOf, type Call, type Page, type QueryOf } from '../../core/api/call';
 import { calls, type CallName, type Calls } from '../../core/api/calls';
 import { Refusal, type ApiError, type Problem } from '../../core/api/refusal';
 import { i18n } from '../../core/languages';
@@ -51,13 +51,13 @@ function answerOf({ status, data, headers }: AxiosResponse<{ error?: ApiError } 
 }
 
 export function createClient({ address, token }: Credentials, clock: ServerClock, onSignedOut?: () => void): Request {
-  const send = async (name: CallName, { id = '', query, body, headers, signal }: Arguments<CallName> = {}) => {
+  const send = async (name: CallName, { id, query, body, headers, signal }: Arguments<CallName> = {}) => {
     const call: Call = calls[name];
     const askedAt = clock.deviceTime();
     const response = await axios
       .request({
         method: call.method,
-        url: `${address}/api${call.path.replace(':id', encodeURIComponent(id))}`,
+        url: `${address}/api${pathOf(call, id)}`,
         params: query,
         data: call.method === 'GET' ? undefined : (body ?? {}),
         headers: { 'Accept-Language': i18n.language, ...(token && { Authorization: `Bearer ${token}` }), ...headers },
@@ -69,9 +69,7 @@ export function createClient({ address, token }: Credentials, clock: ServerClock
         throw isAxiosError(error) ? unreachable() : error;
       });
     clock.compare(String(response.headers['server-time']), askedAt);
-    if (response.status === 401 && response.data?.error?.code && call.access !== 'public') {
-      if (response.data.error.code !== 'wrong_current_password') onSignedOut?.();
-    }
+    if (response.status === 401 && response.data?.error?.code && call.access !== 'public') onSignedOut?.();
     return answerOf(response);
   };
   return send as Request;

@@ -33,7 +33,7 @@ export class Cache {
   private readonly restoring = new Map<Slice, Promise<void>>();
   private readonly unstored = new Set<Slice>();
   private storeTimer?: ReturnType<typeof setTimeout>;
-  private fetches = new AbortController();
+  private readonly fetches = new Set<AbortController>();
   private closed = false;
 
   constructor(private readonly parts: CacheParts) {
@@ -89,10 +89,13 @@ export class Cache {
     const queryFn = async (): Promise<Cached> => {
       const missed: Update[] = [];
       this.meanwhile.fetch.set(slice, missed);
+      const attempt = new AbortController();
+      this.fetches.add(attempt);
       const fetchedAt = this.parts.now();
       try {
-        return { contents: fold(await this.parts.fetch(slice, this.fetches.signal), missed), fetchedAt };
+        return { contents: fold(await this.parts.fetch(slice, attempt.signal), missed), fetchedAt };
       } finally {
+        this.fetches.delete(attempt);
         if (this.meanwhile.fetch.get(slice) === missed) this.meanwhile.fetch.delete(slice);
       }
     };
@@ -113,8 +116,7 @@ export class Cache {
 
   /** A fetch over a connection that has since been lost may hang for long. */
   abandonFetches(): void {
-    this.fetches.abort();
-    this.fetches = new AbortController();
+    for (const attempt of this.fetches) attempt.abort();
   }
 
   receive(updates: Update[]): void {
