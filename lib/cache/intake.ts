@@ -54,6 +54,8 @@ export class Intake {
         uncertain.add(`chart/${entry.record.patientId}`);
         return [];
       }
+      // A change that takes its record out of the author's sight is answered with no record.
+      if (record && !record.id) return [{ ...previewOf(entry), gone: true }];
       // The socket was quicker than this answer, and may since have brought someone else's change.
       if (heard.some((said) => replaceEqualDeep(said, record) === said)) return [];
       return [record ? { type: entry.type, record } : previewOf(entry)];

@@ -27,6 +27,8 @@ export interface Update {
   record: AnyRecord;
   /** Makes `record` a stand-in: where the record is already there, only these fields are laid over it. */
   fields?: object;
+  /** The reader may no longer see it. */
+  gone?: boolean;
 }
 
 export const EMPTY_CHART: Chart = {
@@ -74,9 +76,10 @@ const identityOf = (record: AnyRecord): string =>
 function upsert<Kept extends AnyRecord>(records: Kept[], updates: Update[]): Kept[] {
   if (updates.length === 0) return records;
   const merged = new Map(records.map((record) => [identityOf(record), record]));
-  for (const { record, fields } of updates) {
+  for (const { record, fields, gone } of updates) {
     const known = merged.get(identityOf(record));
-    merged.set(identityOf(record), (known ? { ...known, ...(fields ?? record) } : record) as Kept);
+    if (gone) merged.delete(identityOf(record));
+    else merged.set(identityOf(record), (known ? { ...known, ...(fields ?? record) } : record) as Kept);
   }
   return [...merged.values()];
 }
