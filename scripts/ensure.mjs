@@ -2,8 +2,9 @@
 // Installs and builds what is missing or stale. It is JavaScript because it runs before anything is installed.
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 const env = { ...process.env, ENSURE_IS_INSTALLING: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const APP_CONFIG = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.ts', 'global.css'];
@@ -12,20 +13,26 @@ const STEPS = {
   server: {
     message: 'Building the server…',
     inputs: ['core', 'server', 'package.json'],
-    stamp: 'dist/server.stamp',
+    output: 'dist/server',
     command:
       'npx esbuild server/cli.ts --bundle --packages=external --platform=node --format=esm --splitting --log-level=warning --outdir=dist/server --out-extension:.js=.mjs',
   },
   web: {
     message: 'Building the app for the browser, which takes a minute or two the first time…',
     inputs: ['app', 'components', 'lib', 'core', 'assets', 'public', 'package-lock.json', ...APP_CONFIG],
-    stamp: 'dist/web.stamp',
+    output: 'dist/web',
     command: 'npx expo export --platform web --output-dir dist/web',
+    finish: () =>
+      filesUnder('dist/web')
+        .filter((file) => /\.(js|css|ttf)$/.test(file))
+        .forEach(precompress),
   },
 };
 
 const filesUnder = (path) =>
   statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesUnder(join(path, name))) : [path];
+
+const precompress = (file) => writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
 
 function digestOf(inputs) {
   const hash = createHash('sha256');
@@ -34,11 +41,14 @@ function digestOf(inputs) {
   return hash.digest('hex');
 }
 
-function run({ message, inputs, stamp, command }) {
+function run({ message, inputs, output, command, finish }) {
+  const stamp = `${output}.stamp`;
   const digest = digestOf(inputs);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
   console.log(message);
+  for (const stale of [stamp, output]) rmSync(stale, { recursive: true, force: true });
   execSync(command, { stdio: 'inherit', env });
+  finish?.();
   writeFileSync(stamp, digest);
 }
 

@@ -1,3 +1,4 @@
+import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { MAX_REQUEST_BYTES } from '../core/api/fields';
 import { toInstant, type Instant } from '../core/time/instants';
@@ -10,6 +11,8 @@ import { withinProcess } from './realtime/notices';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { createCommitter, POSTGRES_GROUPING, SQLITE_GROUPING } from './writes/committer';
+
+const MAX_SOCKET_MESSAGE_BYTES = 1024;
 
 /** What the demo and the tests replace. No setting reaches these. */
 export interface Substitutes {
@@ -44,6 +47,7 @@ export async function createServer(settings: Settings, substitutes: Substitutes 
     await channel.close();
     await db.destroy();
   });
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await app.register(serveApi, { prefix: '/api', services, hub });
   await app.register(serveWebApp, { root: settings.webRoot });
   return { app, services };

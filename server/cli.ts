@@ -2,6 +2,7 @@
 import { program } from 'commander';
 import { fileURLToPath } from 'node:url';
 import { description, version } from '../package.json';
+import { codeOf } from './database/failures';
 import { OperatorError } from './log';
 import type { Settings } from './settings';
 
@@ -30,6 +31,23 @@ program
   .action(async () => (await import('./demo/run')).runDemo(await settings()));
 
 program
+  .command('backup')
+  .description('copy the SQLite database in DATA_DIR to a new file, also while the server runs')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./operations/backup')).backUp(await settings(), file));
+
+program
+  .command('restore')
+  .description('replace the SQLite database in DATA_DIR with a backup, keeping a copy of what was there')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./operations/restore')).restore(await settings(), file));
+
+program
+  .command('move-to-postgres')
+  .description('copy the SQLite database in DATA_DIR into the empty database at DATABASE_URL')
+  .action(async () => (await import('./operations/move')).moveToPostgres(await settings()));
+
+program
   .command('decode')
   .description('print one Bluetooth packet as JSON')
   .argument('<characteristic>', '2A18, 2A34, 2A35 or 2A9D')
@@ -46,6 +64,7 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  // A failure with a code comes from the system or the database, and its message says more than its stack.
+  console.error(error instanceof OperatorError || codeOf(error) ? (error as Error).message : error);
   process.exitCode = 1;
 }

@@ -4,6 +4,9 @@ import { OperatorError } from './log';
 import type { Settings } from './settings';
 import { startSweeping } from './sweeper';
 
+const IDLE_CHECK_MS = 50;
+const CLOSING_GRACE_MS = 5000;
+
 /** Listens and sweeps until the process is told to stop, then finishes the requests in hand. */
 export async function serveUntilStopped({ app, services }: CareServer, { port, host }: Settings): Promise<void> {
   const stopRequested = new Promise((stop) => process.once('SIGINT', stop).once('SIGTERM', stop));
@@ -18,6 +21,14 @@ export async function serveUntilStopped({ app, services }: CareServer, { port, h
     await stopRequested;
     await stopSweeping();
   } finally {
+    // A kept-alive connection that was busy at this moment would otherwise be left open for over a minute.
+    const closingIdle = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
+    const deadline = setTimeout(() => {
+      app.server.closeAllConnections();
+      for (const socket of app.websocketServer.clients) socket.terminate();
+    }, CLOSING_GRACE_MS);
     await app.close();
+    clearInterval(closingIdle);
+    clearTimeout(deadline);
   }
 }

@@ -12,8 +12,8 @@ const MIGRATIONS: Record<string, Migration> = {
   },
 };
 
-export function refuseNewerRelease(appliedMigrations: string[]): void {
-  if (appliedMigrations.some((name) => !(name in MIGRATIONS))) {
+function refuseNewerRelease(applied: string[]): void {
+  if (applied.some((name) => !(name in MIGRATIONS))) {
     throw new OperatorError('This database was written by a newer release. Upgrade diabetes-care to open it.');
   }
 }

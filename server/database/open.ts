@@ -1,7 +1,9 @@
 import { Kysely, type Dialect } from 'kysely';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { OperatorError } from '../log';
 import { rowDecoding } from './encoding';
+import { codeOf } from './failures';
 import { migrate } from './migrations';
 import { TABLE_SETS, type Database, type Tables } from './schema';
 
@@ -20,7 +22,18 @@ async function dialectFor({ dataDir, databaseUrl }: Storage): Promise<Dialect> {
 }
 
 export async function openDatabase(storage: Storage): Promise<Database> {
-  const dialect = await dialectFor(storage);
+  try {
+    return await connect(await dialectFor(storage));
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+    const setting = storage.databaseUrl ? 'DATABASE_URL' : `DATA_DIR (${storage.dataDir})`;
+    const cause = (error as Error).message || codeOf(error);
+    throw new OperatorError(`Cannot open the database at ${setting}: ${cause}`, { cause: error });
+  }
+}
+
+/** Brings the database up to this release. */
+export async function connect(dialect: Dialect): Promise<Database> {
   const db = new Kysely<Tables>({ dialect, plugins: [rowDecoding(Object.values(TABLE_SETS))] });
   try {
     await migrate(db);

@@ -1,5 +1,4 @@
 import rateLimit from '@fastify/rate-limit';
-import websocket from '@fastify/websocket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ENTERED_AT_HEADER, SERVER_TIME_HEADER } from '../../core/api/call';
@@ -16,7 +15,6 @@ import { refusalFor, toApiError } from './errors';
 import { createRateLimits } from './rateLimits';
 import type { Admitted } from './route';
 
-const MAX_SOCKET_MESSAGE_BYTES = 1024;
 const headers = z.object({ 'idempotency-key': field.id.optional(), [ENTERED_AT_HEADER]: field.instant.optional() });
 const translators = Object.fromEntries(LANGUAGES.map((language) => [language, i18n.getFixedT(language)]));
 
@@ -34,7 +32,6 @@ export async function serveApi(
   { services, hub }: { services: Services; hub: Hub },
 ): Promise<void> {
   await app.register(rateLimit, { global: false });
-  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   const countRequest = createRateLimits(app);
 
   // Clients send a JSON content type with no body for calls that take none.

@@ -27,6 +27,11 @@ const fallsSince = prepared((db, patientId: string, from: Instant) =>
     .where('kind', '=', 'fall'),
 );
 
+export const fallTimesSince = async (db: Database, patientId: string, from: Instant): Promise<Instant[]> =>
+  (await fallsSince(db, patientId, from)).map(({ facts, createdAt }) =>
+    facts?.about === 'fall' ? facts.at : createdAt,
+  );
+
 /** The revision was read first, so a write that lands meanwhile makes the app fetch again rather than miss it. */
 export async function loadChart(db: Database, { id, revision }: Patient, now: Instant): Promise<Chart> {
   const daysAgo = (days: number): Instant => before(now, days * DAY);
@@ -42,13 +47,12 @@ export async function loadChart(db: Database, { id, revision }: Patient, now: In
     for (const row of recent.concat(older)) reading.push(row);
   }
   const careFrom = daysAgo(CHART_CARE_DAYS);
-  const falls = await fallsSince(db, id, careFrom);
   return {
     revision,
     reading,
     doseMark: await doseMarksSince(db, id, careFrom),
     mealRecord: await mealRecordsSince(db, id, careFrom.slice(0, 10)),
     insightMark: await insightMarksSince(db, id, daysAgo(CHART_WEIGHT_DAYS)),
-    falls: falls.map(({ facts, createdAt }) => (facts?.about === 'fall' ? facts.at : createdAt)),
+    falls: await fallTimesSince(db, id, careFrom),
   };
 }

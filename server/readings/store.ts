@@ -5,6 +5,7 @@ import { WEIGHT_WINDOW } from '../../core/vitals/limits';
 import type { Reading } from '../../core/vitals/schema';
 import { raiseAlerts } from '../alerts/raise';
 import { claimKeys, findRecords } from '../database/queries';
+import { meterKey } from '../devices/meterKey';
 import { idTaken, type RecordContext } from '../http/recordRoutes';
 import { readingsOf } from './queries';
 
@@ -12,7 +13,7 @@ import { readingsOf } from './queries';
 export type Receipt =
   { outcome: 'stored' | 'repeated'; record: Reading } | { outcome: 'ignored' | 'refused'; refusal: Refusal };
 
-/** A meter's record is stored once per facility, whichever patient the meter is paired with later. */
+/** A key for each reading that comes from a meter paired with its patient. */
 async function meterKeys(readings: Reading[], { db }: RecordContext): Promise<Map<Reading, string>> {
   const deviceIds = new Set(readings.flatMap(({ deviceId }) => deviceId ?? []));
   const devices = await findRecords(db, 'device', [...deviceIds]);
@@ -21,7 +22,7 @@ async function meterKeys(readings: Reading[], { db }: RecordContext): Promise<Ma
   for (const reading of readings) {
     const meter = meters.get(reading.deviceId ?? '');
     if (meter?.patientId !== reading.patientId) continue;
-    keys.set(reading, JSON.stringify(['meter', meter.facilityId, meter.hwId, reading.seqKey]));
+    keys.set(reading, meterKey(meter, reading.seqKey ?? ''));
   }
   return keys;
 }

@@ -34,6 +34,7 @@ export async function startTestServer({ at, demo, env = {} }: Options = {}) {
   const server = {
     url: '',
     storage,
+    settings,
     get app() {
       return running!.app;
     },

@@ -1,0 +1,81 @@
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { ENTERED_AT_HEADER } from '../../core/api/call';
+import { HOUR } from '../../core/time/instants';
+import { newId } from '../../tests/support/client';
+import { startTestServer } from '../../tests/support/server';
+
+let server, admin, patient;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+beforeEach(async () => {
+  admin = await server.newFacility();
+  patient = await admin.addPatient();
+});
+
+const edit = (body, headers = {}) => admin.send('editPatient', { id: patient.id, body, headers });
+
+it('keeps both of two edits to different limits', async () => {
+  await Promise.all([
+    edit({ limits: { glucose: { low: 90, high: 200 } } }),
+    edit({ limits: { systolic: { low: 100, high: 150 } } }),
+  ]);
+  const { limits } = await admin.call('getPatient', { id: patient.id });
+  expect([limits.glucose.low, limits.systolic.low, limits.diastolic.low]).toEqual([90, 100, 60]);
+});
+
+it('answers a replayed edit with the patient as they now are', async () => {
+  const first = { 'idempotency-key': newId() };
+  await edit({ room: '7' }, first);
+  await edit({ room: '9' });
+  expect((await edit({ room: '7' }, first)).body.room).toBe('9');
+});
+
+it.each([
+  [{ name: 'x'.repeat(201) }, 'name', 'Use at most 200 characters'],
+  [{ name: 'a\0b' }, 'name', 'The text contains a character that cannot be stored'],
+  [{ dob: '1940-06-31' }, 'dob', 'Enter a date that exists'],
+  [{ dob: '2999-01-01' }, 'dob', 'This is in the future'],
+  [
+    { limits: { glucose: { low: 180, high: 180 } } },
+    'limits.glucose.low',
+    'The low limit must be below the high limit',
+  ],
+])('refuses bad details and names the cause: %#', async (body, field, message) => {
+  expect(await edit(body)).toMatchObject({ status: 422, body: { error: { field, message } } });
+});
+
+it('stores text as text, and a phone number as E.164', async () => {
+  const name = `O'Test"; drop table patient; -- <b>`;
+  await edit({ name, guardianPhone: '001 (202) 555-0143' });
+  expect(await admin.list('listPatients')).toMatchObject([{ name, guardianPhone: '+12025550143' }]);
+});
+
+it('hides an archived patient, keeps the history, and notes when they were absent', async () => {
+  await admin.addReading(patient, 300);
+  const left = server.now(-HOUR);
+  await edit({ archived: true }, { [ENTERED_AT_HEADER]: left });
+  expect(await admin.list('listPatients')).toEqual([]);
+  expect(await admin.list('listPatients', { query: { archived: true } })).toHaveLength(1);
+  expect((await edit({ archived: false })).body.absences).toEqual([{ from: left, to: expect.any(String) }]);
+  expect(await admin.readings(patient)).toHaveLength(1);
+  expect(await admin.alerts(patient)).toMatchObject([{ resolution: 'patient_archived' }]);
+});
+
+it('tells a caretaker when their patients change', async () => {
+  const caretaker = await admin.addCaretaker([patient]);
+  const { next } = await caretaker.listen();
+  await admin.call('assignCaretakers', { id: patient.id, body: { staffIds: [] } });
+  await next('scope');
+  expect(await caretaker.list('listPatients')).toEqual([]);
+});
+
+it('refuses a request that is too large or no JSON', async () => {
+  const post = async (body) => {
+    const headers = { authorization: `Bearer ${admin.token}`, 'content-type': 'application/json' };
+    return (await server.app.inject({ method: 'POST', url: '/api/patients', headers, body })).json().error.code;
+  };
+  expect([await post(' '.repeat(1024 * 1024 + 1)), await post('{')]).toEqual([
+    'request_too_large',
+    'malformed_request',
+  ]);
+});
