@@ -24,7 +24,7 @@ const RULES: Rule[] = [
   ...[pressureAverage, pressureLows, weightChange, weightLoss],
 ];
 
-const CHECKS_FOR_PATTERNS = 10;
+export const CHECKS_FOR_PATTERNS = 10;
 
 /** One step: a finding, with those of the same cause. */
 export interface Insight extends Finding {
@@ -38,7 +38,8 @@ export interface Assessment {
   /** Still true, but marked done and with no new evidence. */
   done: Insight[];
   glucoseReadings: number;
-  enoughForPatterns: boolean;
+  /** Readings without their rechecks. */
+  checks: number;
   lows: number;
 }
 
@@ -108,7 +109,7 @@ export function assess(record: CareRecord): Assessment {
     open: insights.filter(({ done }) => !done),
     done: insights.filter(({ done }) => done),
     glucoseReadings: observed.glucose.length,
-    enoughForPatterns: observed.checks.length >= CHECKS_FOR_PATTERNS,
+    checks: observed.checks.length,
     lows: observed.lows.length,
   };
 }

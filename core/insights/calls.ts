@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { answers, defineCall, defineCreate, type Page } from '../api/call';
 import * as field from '../api/fields';
+import { reporting } from '../api/refusal';
+import { LONGEST_REPORT_DAYS, type PeriodRecords } from '../report/schema';
+import { DAY, elapsed } from '../time/instants';
 import { INSIGHT_KINDS, type InsightKind, type Urgency } from './kinds';
 
 /** An open step in the caller's language and the facility's units. */
@@ -26,6 +29,19 @@ export const insightCalls = {
     access: 'staff',
     subject: 'patient',
     answer: answers<Page<WordedInsight>>(),
+  }),
+  getReportRecords: defineCall({
+    method: 'GET',
+    path: '/patients/:id/records',
+    summary: "A patient's readings, medicines, doses, meals and falls over a period, for a report",
+    access: 'staff',
+    subject: 'patient',
+    // One day more, since a change of the clocks can lengthen a period of whole days.
+    query: field.period.refine(
+      ({ from, to }) => elapsed(from, to) < (LONGEST_REPORT_DAYS + 1) * DAY,
+      reporting('period_too_long', 'to', { days: LONGEST_REPORT_DAYS }),
+    ),
+    answer: answers<PeriodRecords>(),
   }),
   markInsight: defineCreate({
     creates: 'insightMark',

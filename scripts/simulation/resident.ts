@@ -2,6 +2,7 @@ import type { MealRecord } from '../../core/diet/schema';
 import type { InsightKind } from '../../core/insights/kinds';
 import type { CareRecord } from '../../core/insights/observations';
 import type { DoseMark } from '../../core/medicines/schema';
+import { normalDraw, seededRandom } from '../../core/random';
 import type { Reading, ReadingContext } from '../../core/vitals/schema';
 import { careRecord, dateOn, doseMark, meal, NOW, on, order, reading } from './records';
 
@@ -44,25 +45,15 @@ const TWICE_DAILY: Round[] = [[7.5, 'fasting'], [16.5, 'pre-meal']];
 const MEALS = ['breakfast', 'lunch', 'dinner'] as const;
 const CARRY_OVER = 0.5;
 
-/** A 32-bit linear congruential generator, its output mixed so that neighbouring seeds differ. */
-function randomFrom(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (Math.imul(state, 1664525) + 1013904223) | 0;
-    const mixed = Math.imul(state ^ (state >>> 15), 0x2c1b3c6d);
-    return (Math.imul(mixed ^ (mixed >>> 13), 0x297a2d39) >>> 0) / 2 ** 32;
-  };
-}
-
 /**
  * A fictional resident. Everyone leaves some meals and misses some doses, and some have a change of medicine or a
  * fall, none of which touches their readings unless it is the planted pattern.
  */
 export function simulateResident({ seed, temperament, pattern, faint, days = 28 }: Design): CareRecord {
-  const random = randomFrom(seed);
+  const random = seededRandom(seed);
   const between = (low: number, high: number): number => low + random() * (high - low);
   const whole = (low: number, high: number): number => Math.floor(between(low, high + 1));
-  const normal = (): number => Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
+  const normal = (): number => normalDraw(random);
   const someDays = (count: number): Set<number> => {
     const chosen = new Set<number>();
     while (chosen.size < (faint ? Math.floor(count / 2) : count)) chosen.add(whole(-13, -1));

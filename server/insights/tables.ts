@@ -1,6 +1,7 @@
 import { createTable, KEY, PATIENT, TEXT, type TableSet } from '../database/columns';
 
 export const insightTables: TableSet = {
+  json: ['mergedKinds', 'seen'],
   async create(db) {
     await createTable(
       db,
@@ -9,6 +10,8 @@ export const insightTables: TableSet = {
         id: KEY,
         patientId: PATIENT,
         kind: TEXT,
+        mergedKinds: TEXT,
+        seen: TEXT,
         note: TEXT,
         at: TEXT,
         byStaff: TEXT,

@@ -93,6 +93,6 @@ export const highsInOneContext: Rule = (observed) => {
     evidence: readingEvidence(readingsOf(found.hits)),
     renewedBy: 'half',
     explain: (wording) =>
-      wording.t('insights.evidence.inContext', { ...found.contrast, threshold: sayGlucose(observed.markedHigh, wording), context: wording.t(`insights.contexts.${found.group}`) }),
+      wording.t('insights.evidence.inContext', { ...found.contrast, threshold: sayGlucose(observed.markedHigh, wording), setting: wording.t(`insights.contexts.${found.group}`) }),
   };
 };

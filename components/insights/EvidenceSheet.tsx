@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { evidenceOf, partsOf } from '../../core/insights/assess';
+import type { Evidence } from '../../core/insights/finding';
+import { describeEvidence } from '../../core/insights/wording';
+import { dateIn } from '../../core/time/zones';
+import { breachesOf, type Limits } from '../../core/vitals/limits';
+import { now } from '../../lib/clock';
+import { useWording } from '../../lib/wording';
+import { Divider, GroupTitle, Icon, List, Sheet, Tag, Text, type IconName } from '../kit';
+import type { InsightSheetProps } from './MarkDoneSheet';
+import { URGENCY_TONES } from './urgency';
+
+const ICONS = {
+  glucose: 'water-outline',
+  bp: 'heart-outline',
+  weight: 'scale-outline',
+  meal: 'restaurant-outline',
+  dose: 'medkit-outline',
+  change: 'swap-horizontal-outline',
+  fall: 'warning-outline',
+} satisfies Record<string, IconName>;
+
+function EvidenceRow({ record, limits }: { record: Evidence; limits: Limits }): ReactNode {
+  const wording = useWording();
+  const { t, moment, day, facility } = wording;
+  const reading = record.type === 'reading' ? record.reading : null;
+  const hasTime = record.type !== 'meal' && record.type !== 'change';
+  const details = [
+    hasTime ? moment(record.at, now()) : day(dateIn(record.at, facility.timeZone), now()),
+    reading?.timeUncertain && t('insights.records.timeUncertain'),
+    reading?.context && t(`vitals.context.${reading.context}`),
+  ];
+  const [breach] = reading ? breachesOf(reading, limits) : [];
+  return (
+    <View className="flex-row items-center gap-3 py-2.5">
+      <Icon name={ICONS[record.type === 'reading' ? record.reading.metric : record.type]} color="muted" />
+      <View className="flex-1">
+        <Text bold>{describeEvidence(record, wording)}</Text>
+        <Text size="caption" color="muted">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      {breach && <Tag tone={breach.urgent ? 'urgent' : breach.direction} label={t(`insights.records.${breach.direction}`)} />}
+    </View>
+  );
+}
+
+export function EvidenceSheet({ patient, insight, onClose }: InsightSheetProps): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const records = evidenceOf(insight);
+  return (
+    <Sheet scroll={false} title={t(`insights.kinds.${insight.kind}.title`)} subtitle={patient.name} onClose={onClose}>
+      <List
+        data={records}
+        contentContainerClassName="px-5 py-3"
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => <EvidenceRow record={item} limits={patient.limits} />}
+        ListHeaderComponent={
+          <View className="gap-3 pb-1">
+            {!insight.done && <Tag tone={URGENCY_TONES[insight.urgency]} label={t(`insights.urgency.${insight.urgency}`)} />}
+            {partsOf(insight).map(({ kind, explain }) => (
+              <View key={kind} className="gap-1">
+                <Text bold>{t(`insights.kinds.${kind}.step`)}</Text>
+                <Text color="muted">{explain(wording)}</Text>
+              </View>
+            ))}
+            {records.length > 0 && <GroupTitle className="pt-3">{t('insights.records.title')}</GroupTitle>}
+          </View>
+        }
+        ListFooterComponent={
+          <Text size="caption" color="muted" className="pt-4">
+            {t('insights.disclaimer')}
+          </Text>
+        }
+      />
+    </Sheet>
+  );
+}
