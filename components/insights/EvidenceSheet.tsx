@@ -41,7 +41,9 @@ function EvidenceRow({ record, limits }: { record: Evidence; limits: Limits }): 
           {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {breach && <Tag tone={breach.urgent ? 'urgent' : breach.direction} label={t(`insights.records.${breach.direction}`)} />}
+      {breach && (
+        <Tag tone={breach.urgent ? 'urgent' : breach.direction} label={t(`insights.records.${breach.direction}`)} />
+      )}
     </View>
   );
 }
@@ -59,7 +61,9 @@ export function EvidenceSheet({ patient, insight, onClose }: InsightSheetProps):
         renderItem={({ item }) => <EvidenceRow record={item} limits={patient.limits} />}
         ListHeaderComponent={
           <View className="gap-3 pb-1">
-            {!insight.done && <Tag tone={URGENCY_TONES[insight.urgency]} label={t(`insights.urgency.${insight.urgency}`)} />}
+            {!insight.done && (
+              <Tag tone={URGENCY_TONES[insight.urgency]} label={t(`insights.urgency.${insight.urgency}`)} />
+            )}
             {partsOf(insight).map(({ kind, explain }) => (
               <View key={kind} className="gap-1">
                 <Text bold>{t(`insights.kinds.${kind}.step`)}</Text>

@@ -53,15 +53,25 @@ export const partsOf = (insight: Insight): Finding[] => [insight, ...insight.mer
 /** Each record behind an insight once, newest first. */
 export function evidenceOf(insight: Insight): Evidence[] {
   const records = partsOf(insight).flatMap(({ evidence }) => evidence);
-  return [...new Map(records.map((record) => [record.key, record])).values()].sort((a, b) => compareInstants(b.at, a.at));
+  return [...new Map(records.map((record) => [record.key, record])).values()].sort((a, b) =>
+    compareInstants(b.at, a.at),
+  );
 }
 
 const renewing = ({ kind, evidence, renewedBy }: Finding): Evidence[] =>
-  DAILY_KINDS.includes(kind) ? [] : evidence.filter(({ type }) => renewedBy !== 'change' || type === 'change').slice(-MAX_BATCH);
+  DAILY_KINDS.includes(kind)
+    ? []
+    : evidence.filter(({ type }) => renewedBy !== 'change' || type === 'change').slice(-MAX_BATCH);
 
 /** What a mark must remember for the step to stay done. */
 export const keysToRemember = (insight: Insight): string[] =>
-  [...new Set(partsOf(insight).flatMap(renewing).map(({ key }) => key))].slice(0, MAX_BATCH);
+  [
+    ...new Set(
+      partsOf(insight)
+        .flatMap(renewing)
+        .map(({ key }) => key),
+    ),
+  ].slice(0, MAX_BATCH);
 
 function markThatHolds(finding: Finding, { marks, now, timeZone }: Observations): InsightMark | null {
   const own = marks.filter(({ kind, mergedKinds }) => kind === finding.kind || mergedKinds.includes(finding.kind));

@@ -56,7 +56,8 @@ export function standingOutAbove(checks: readonly Check[], limits: Limits): numb
 const PARTS_OF_DAY_START = [5, 10, 15, 20];
 
 /** 0 is the morning, 1 midday, 2 the afternoon and 3 the night. */
-export const partOfDay = ({ hour }: Check): number => (PARTS_OF_DAY_START.filter((start) => hour >= start).length + 3) % 4;
+export const partOfDay = ({ hour }: Check): number =>
+  (PARTS_OF_DAY_START.filter((start) => hour >= start).length + 3) % 4;
 
 export const daysOf = (checks: readonly Check[]): number => new Set(checks.map(({ day }) => day)).size;
 

@@ -62,7 +62,10 @@ const inTimeOrder = (a: Reading, b: Reading): number =>
 const inServingOrder = (a: MealRecord, b: MealRecord): number =>
   compareInstants(a.date, b.date) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
 
-function readingsIn(chart: Chart, now: Instant): Record<Reading['metric'], Reading[]> & { latestGlucose: Reading | null } {
+function readingsIn(
+  chart: Chart,
+  now: Instant,
+): Record<Reading['metric'], Reading[]> & { latestGlucose: Reading | null } {
   const recent = before(now, CHART_READING_DAYS * DAY);
   const earliest = { glucose: recent, bp: recent, weight: before(now, CHART_WEIGHT_DAYS * DAY) };
   const kept: Record<Reading['metric'], Reading[]> = { glucose: [], bp: [], weight: [] };

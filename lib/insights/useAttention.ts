@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
+import { groupBy } from '../../core/groupBy';
 import { assess } from '../../core/insights/assess';
 import { attentionFor, type Attention } from '../../core/insights/attention';
-import type { Medication } from '../../core/medicines/schema';
 import { MINUTE } from '../../core/time/instants';
 import { useCharts, useRecords } from '../cache';
 import { Memo } from '../cache/memo';
@@ -17,14 +17,6 @@ const REFRESH_INTERVAL = 5 * MINUTE;
 /** The work is done in slices this long, so that 600 patients never hold up a tap. */
 const SLICE_MS = 12;
 
-function byPatient(medications: readonly Medication[]): Map<string, Medication[]> {
-  const groups = new Map<string, Medication[]>();
-  for (const medication of medications) {
-    groups.set(medication.patientId, [...(groups.get(medication.patientId) ?? []), medication]);
-  }
-  return groups;
-}
-
 /** The patients who have an open step, by id. A patient is assessed again only when their records change. */
 export function useAttention(enabled: boolean): ReadonlyMap<string, WordedAttention> {
   const { t } = useWording();
@@ -38,7 +30,7 @@ export function useAttention(enabled: boolean): ReadonlyMap<string, WordedAttent
 
   useEffect(() => {
     if (!enabled) return undefined;
-    const ordersOf = byPatient(orders);
+    const ordersOf = groupBy(orders, ({ patientId }) => patientId);
     const waiting = [...patients];
     const found: [string, Attention][] = [];
     let timer = setTimeout(function assessSome(): void {

@@ -39,9 +39,22 @@ export interface Design {
 
 type Round = [hour: number, context: ReadingContext];
 
-const BEFORE_MEALS: Round[] = [[7.5, 'fasting'], [11.5, 'pre-meal'], [16.5, 'pre-meal'], [21, 'random']];
-const AROUND_MEALS: Round[] = [[7.5, 'fasting'], [9.75, 'post-meal'], [16.5, 'pre-meal'], [19.5, 'post-meal']];
-const TWICE_DAILY: Round[] = [[7.5, 'fasting'], [16.5, 'pre-meal']];
+const BEFORE_MEALS: Round[] = [
+  [7.5, 'fasting'],
+  [11.5, 'pre-meal'],
+  [16.5, 'pre-meal'],
+  [21, 'random'],
+];
+const AROUND_MEALS: Round[] = [
+  [7.5, 'fasting'],
+  [9.75, 'post-meal'],
+  [16.5, 'pre-meal'],
+  [19.5, 'post-meal'],
+];
+const TWICE_DAILY: Round[] = [
+  [7.5, 'fasting'],
+  [16.5, 'pre-meal'],
+];
 const MEALS = ['breakfast', 'lunch', 'dinner'] as const;
 const CARRY_OVER = 0.5;
 
@@ -126,7 +139,8 @@ export function simulateResident({ seed, temperament, pattern, faint, days = 28 
     for (const medication of medications) {
       for (const time of medication.times) {
         const isSubject = pattern === 'highs_after_missed_doses';
-        const missed = (isSubject && medication === insulin && isPlanted) || random() < missedDoses / (isSubject ? 4 : 1);
+        const missed =
+          (isSubject && medication === insulin && isPlanted) || random() < missedDoses / (isSubject ? 4 : 1);
         const dueAt = on(day, Number(time.slice(0, 2)));
         if (!missed && dueAt >= medication.dueFrom) marks.push(doseMark(medication, dueAt));
       }

@@ -30,7 +30,10 @@ export async function loadPeriodRecords(
     reading: (await Promise.all(readings)).flat(),
     medication: await ordersSince(db, patientId, from),
     doseMark: await marks.where('dueAt', '>=', from).where('dueAt', '<', to).execute(),
-    mealRecord: await meals.where('date', '>=', dateIn(from, timeZone)).where('date', '<=', dateIn(to, timeZone)).execute(),
+    mealRecord: await meals
+      .where('date', '>=', dateIn(from, timeZone))
+      .where('date', '<=', dateIn(to, timeZone))
+      .execute(),
     falls: (await fallTimesSince(db, patientId, from)).filter((at) => at < to),
   };
 }

@@ -1,4 +1,5 @@
 import type { MealRecord, Slot } from '../../diet/schema';
+import { groupBy } from '../../groupBy';
 import { DAY, HOUR, MINUTE } from '../../time/instants';
 import { addDays, dateIn, instantAt, minuteOfDay } from '../../time/zones';
 import { compare, isTwiceAsCommon } from '../chance';
@@ -61,7 +62,9 @@ export const poorMealToday: Rule = ({ meals, medicinesCausingLows, latestGlucose
   const today = dateIn(now, timeZone);
   // The night is when a poor dinner matters most, so it counts until breakfast.
   const lastNight = minuteOfDay(now, timeZone) < USUAL_HOUR.breakfast * 60 ? addDays(today, -1) : null;
-  const poor = meals.filter(isPoor).filter(({ date, slot }) => date === today || (date === lastNight && slot === 'dinner'));
+  const poor = meals
+    .filter(isPoor)
+    .filter(({ date, slot }) => date === today || (date === lastNight && slot === 'dinner'));
   const latest = poor.at(-1);
   if (!latest) return null;
   return {
@@ -78,8 +81,7 @@ export const poorMealToday: Rule = ({ meals, medicinesCausingLows, latestGlucose
 };
 
 export const poorIntake: Rule = ({ meals, now, timeZone }) => {
-  const days = new Map<string, MealRecord[]>();
-  for (const meal of meals) days.set(meal.date, [...(days.get(meal.date) ?? []), meal]);
+  const days = groupBy(meals, ({ date }) => date);
   const poorDays = [...days.values()].filter(
     (day) => day.length > 1 && day.reduce((sum, { eatenPct }) => sum + eatenPct, 0) < POOR_BELOW_PCT * day.length,
   );

@@ -1,3 +1,4 @@
+import { groupBy } from '../../groupBy';
 import type { Medication } from '../../medicines/schema';
 import { DAY } from '../../time/instants';
 import { addDays, dateIn, instantAt } from '../../time/zones';
@@ -35,11 +36,11 @@ const meanValue = (checks: readonly Check[]): number => meanOf(checks.map(({ rea
 /** Glucose strays further up than down, so on the plain scale one high would outweigh a day. */
 const level = ({ reading }: Check): number => Math.log(reading.value1);
 
-function meansBy(group: (check: Check) => number, value: (check: Check) => number, checks: Check[]): Map<number, number> {
-  const groups = new Map<number, number[]>();
-  for (const check of checks) groups.set(group(check), [...(groups.get(group(check)) ?? []), value(check)]);
-  return new Map([...groups].map(([key, values]) => [key, meanOf(values) ?? 0]));
-}
+const meansBy = (
+  group: (check: Check) => number,
+  value: (check: Check) => number,
+  checks: Check[],
+): Map<number, number> => new Map([...groupBy(checks, group)].map(([key, own]) => [key, meanOf(own.map(value)) ?? 0]));
 
 interface Shift {
   before: Check[];
@@ -60,7 +61,12 @@ function shiftAround(changeDay: number, checks: readonly Check[]): Shift | null 
   const usual = meansBy(partOfDay, level, [...before, ...since]);
   const departure = (check: Check): number => level(check) - (usual.get(partOfDay(check)) ?? 0);
   const daily = (side: Check[]): number[] => [...meansBy(({ day }) => day, departure, side).values()];
-  return { before, since, size: meanValue(since) - meanValue(before), clarity: separation(daily(before), daily(since)) };
+  return {
+    before,
+    since,
+    size: meanValue(since) - meanValue(before),
+    clarity: separation(daily(before), daily(since)),
+  };
 }
 
 function shiftOf(metric: keyof typeof SMALLEST_SHIFT, observed: Observations): Finding | null {
@@ -73,7 +79,9 @@ function shiftOf(metric: keyof typeof SMALLEST_SHIFT, observed: Observations): F
   const [clearest] = [...new Set(changes.map(({ date }) => date))]
     .flatMap((date) => {
       const shift = shiftAround(Date.parse(date) / DAY, checks);
-      return shift && shift.clarity >= CLEAR_SEPARATION && Math.abs(shift.size) >= SMALLEST_SHIFT[metric] ? [{ ...shift, date }] : [];
+      return shift && shift.clarity >= CLEAR_SEPARATION && Math.abs(shift.size) >= SMALLEST_SHIFT[metric]
+        ? [{ ...shift, date }]
+        : [];
     })
     .sort((a, b) => b.clarity - a.clarity);
   if (!clearest) return null;
@@ -96,7 +104,9 @@ function shiftOf(metric: keyof typeof SMALLEST_SHIFT, observed: Observations): F
         before: formatQuantity(meanValue(before), metric, wording),
         since: formatQuantity(meanValue(since), metric, wording),
         date: wording.date(date, 'dayAndMonth'),
-        change: wording.t(`insights.changes.${change}`, { medicine: sayMedicines(made.map(({ medication }) => medication)) }),
+        change: wording.t(`insights.changes.${change}`, {
+          medicine: sayMedicines(made.map(({ medication }) => medication)),
+        }),
       }),
   };
 }

@@ -61,7 +61,9 @@ function testedWindows(checks: readonly Check[]): number[][] {
 const onTheHour = (hour: number): string => `${String(hour % 24).padStart(2, '0')}:00`;
 
 function atOneTime(observed: Observations, direction: Direction): Finding | null {
-  const found = gathering(observed, direction, testedWindows(observed.checks), (hours, { hour }) => hours.includes(hour));
+  const found = gathering(observed, direction, testedWindows(observed.checks), (hours, { hour }) =>
+    hours.includes(hour),
+  );
   if (!found) return null;
   const { group: hours, hits, contrast } = found;
   const overnight = hits.every(({ hour }) => NIGHT.includes(hour));
@@ -93,6 +95,10 @@ export const highsInOneContext: Rule = (observed) => {
     evidence: readingEvidence(readingsOf(found.hits)),
     renewedBy: 'half',
     explain: (wording) =>
-      wording.t('insights.evidence.inContext', { ...found.contrast, threshold: sayGlucose(observed.markedHigh, wording), setting: wording.t(`insights.contexts.${found.group}`) }),
+      wording.t('insights.evidence.inContext', {
+        ...found.contrast,
+        threshold: sayGlucose(observed.markedHigh, wording),
+        setting: wording.t(`insights.contexts.${found.group}`),
+      }),
   };
 };

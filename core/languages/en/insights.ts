@@ -121,7 +121,8 @@ export const insights = {
       low: 'From {{from}} to {{to}}, {{hits}} of {{exposed}} checks were low, against {{otherHits}} of {{others}} at other times.',
       high: 'From {{from}} to {{to}}, {{hits}} of {{exposed}} checks were above {{threshold}}, against {{otherHits}} of {{others}} at other times.',
     },
-    inContext: '{{hits}} of {{exposed}} checks {{setting}} were above {{threshold}}, against {{otherHits}} of {{others}} others.',
+    inContext:
+      '{{hits}} of {{exposed}} checks {{setting}} were above {{threshold}}, against {{otherHits}} of {{others}} others.',
     lowsAfterPoorMeals:
       'A low followed {{hits}} of {{exposed}} meals less than half eaten, against {{otherHits}} of {{others}} other meals.',
     poorMealToday: '{{meal}}: {{eaten}}% eaten, while on {{medicines}}.',

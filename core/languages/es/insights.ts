@@ -132,7 +132,8 @@ export const insights: typeof english = {
       low: 'De {{from}} a {{to}}, {{hits}} de {{exposed}} controles fueron bajos, frente a {{otherHits}} de {{others}} a otras horas.',
       high: 'De {{from}} a {{to}}, {{hits}} de {{exposed}} controles superaron {{threshold}}, frente a {{otherHits}} de {{others}} a otras horas.',
     },
-    inContext: '{{hits}} de {{exposed}} controles {{setting}} superaron {{threshold}}, frente a {{otherHits}} de los otros {{others}}.',
+    inContext:
+      '{{hits}} de {{exposed}} controles {{setting}} superaron {{threshold}}, frente a {{otherHits}} de los otros {{others}}.',
     lowsAfterPoorMeals:
       'Hubo una bajada tras {{hits}} de {{exposed}} comidas en las que tomó menos de la mitad, frente a {{otherHits}} de las otras {{others}}.',
     poorMealToday: '{{meal}}: comió el {{eaten}} %, en tratamiento con {{medicines}}.',
