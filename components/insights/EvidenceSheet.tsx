@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { evidenceOf, partsOf } from '../../core/insights/assess';
+import { evidenceOf } from '../../core/insights/assess';
 import type { Evidence } from '../../core/insights/finding';
-import { describeEvidence } from '../../core/insights/wording';
+import { describeEvidence, tellingParts } from '../../core/insights/wording';
 import { dateIn } from '../../core/time/zones';
 import { breachesOf, type Limits } from '../../core/vitals/limits';
 import { now } from '../../lib/clock';
@@ -64,7 +64,7 @@ export function EvidenceSheet({ patient, insight, onClose }: InsightSheetProps):
             {!insight.done && (
               <Tag tone={URGENCY_TONES[insight.urgency]} label={t(`insights.urgency.${insight.urgency}`)} />
             )}
-            {partsOf(insight).map(({ kind, explain }) => (
+            {tellingParts(insight).map(({ kind, explain }) => (
               <View key={kind} className="gap-1">
                 <Text bold>{t(`insights.kinds.${kind}.step`)}</Text>
                 <Text color="muted">{explain(wording)}</Text>

@@ -51,7 +51,8 @@ export const ABSORBS: Partial<Record<InsightKind, readonly InsightKind[]>> = {
   lows_at_time: ['late_rechecks'],
   fall_near_low_pressure: ['pressure_lows'],
   pressure_lows: ['pressure_average'],
-  very_high: ['sustained_high'],
+  very_high: ['sustained_high', 'variability'],
+  sustained_high: ['variability'],
   highs_after_missed_doses: ['sustained_high', 'doses_missed', 'highs_at_time', 'highs_in_context'],
   highs_at_time: ['highs_in_context'],
 };
@@ -81,7 +82,7 @@ export const ACTIONS: Record<InsightKind, InsightAction | null> = {
   glucose_shift: 'report',
   doses_missed: 'meds',
   poor_intake: 'diet',
-  highs_at_time: 'diet',
+  highs_at_time: 'report',
   highs_in_context: 'diet',
   pressure_average: 'report',
   pressure_shift: 'report',

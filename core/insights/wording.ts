@@ -2,7 +2,15 @@ import type { Wording } from '../languages/wording';
 import { formatReading } from '../vitals/wording';
 import { CHECKS_FOR_PATTERNS, keysToRemember, partsOf, type Assessment, type Insight } from './assess';
 import type { WordedInsight } from './calls';
-import type { Evidence } from './finding';
+import type { Evidence, Finding } from './finding';
+
+/** Highs at 07:00 and highs while fasting are usually the same readings, and one sentence is enough. */
+export function tellingParts(insight: Insight): Finding[] {
+  const told = new Set(insight.evidence.map(({ key }) => key));
+  return partsOf(insight).filter(
+    (part) => part === insight || part.kind !== 'highs_in_context' || part.evidence.some(({ key }) => !told.has(key)),
+  );
+}
 
 export function describeInsight(insight: Insight, wording: Wording): WordedInsight {
   const { kind, urgency, merged } = insight;
@@ -11,7 +19,7 @@ export function describeInsight(insight: Insight, wording: Wording): WordedInsig
     urgency,
     title: wording.t(`insights.kinds.${kind}.title`),
     step: wording.t(`insights.kinds.${kind}.step`),
-    evidence: partsOf(insight).map(({ explain }) => explain(wording)),
+    evidence: tellingParts(insight).map(({ explain }) => explain(wording)),
     mergedKinds: merged.map((part) => part.kind),
     evidenceKeys: keysToRemember(insight),
   };

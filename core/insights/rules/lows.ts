@@ -1,7 +1,7 @@
 import { DAY, elapsed, HOUR } from '../../time/instants';
 import { SEVERE_LOW_GLUCOSE } from '../../vitals/limits';
 import type { Reading } from '../../vitals/schema';
-import { lowestOf, readingEvidence, type Rule } from '../finding';
+import { lowestOf, readingEvidence, todayIfCurrent, type Rule } from '../finding';
 import { sayGlucose, sayMedicines, sayReading } from '../phrases';
 
 const REPEATED_LOWS = 3;
@@ -9,7 +9,7 @@ const NEAR_LOW = { from: 70, to: 100, atLeast: 4, share: 0.25 };
 const RECHECK_WITHIN = HOUR;
 
 /** A patient's own limit can be 100, and a reading just under it needs no treatment. */
-export const needsTreating = (low: Reading): boolean => low.value1 < NEAR_LOW.from;
+const needsTreating = (low: Reading): boolean => low.value1 < NEAR_LOW.from;
 
 export const severeLow: Rule = ({ lows, now }) => {
   const severe = lows.filter(({ value1 }) => value1 < SEVERE_LOW_GLUCOSE);
@@ -63,6 +63,8 @@ export const lateRechecks: Rule = ({ glucose, lows, now }) => {
   });
   const latest = unchecked.at(-1);
   if (!latest) return null;
+  const longPast = todayIfCurrent(latest.takenAt, now) === 'review';
+  if (unchecked.length === 1 && longPast && latest.value1 >= SEVERE_LOW_GLUCOSE) return null;
   return {
     kind: 'late_rechecks',
     urgency: 'review',

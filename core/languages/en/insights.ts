@@ -30,7 +30,10 @@ export const insights = {
       title: 'Fall near a low pressure',
       step: 'Take the pressure lying and standing, and tell the physician',
     },
-    very_high: { title: 'Very high two days running', step: 'Look for signs of illness, and tell the physician' },
+    very_high: {
+      title: 'Very high two days running',
+      step: 'Tell the physician about the highs, and any signs of illness',
+    },
     sustained_high: { title: 'High twice in a day', step: 'Tell the physician about the high readings' },
     highs_after_missed_doses: {
       title: 'Highs after missed doses',
@@ -49,9 +52,9 @@ export const insights = {
     poor_intake: { title: 'Eating poorly', step: 'Ask what makes eating hard, and tell the nurse or dietitian' },
     highs_at_time: {
       title: 'Highs at one time of day',
-      step: 'Look at the food before that time, and show the physician the pattern',
+      step: 'Review this time of day with the physician',
     },
-    highs_in_context: { title: 'Highs around meals', step: 'Review the meals and the pattern with the physician' },
+    highs_in_context: { title: 'Highs around meals', step: 'Review these readings and the meals with the physician' },
     pressure_average: { title: 'Pressure outside its limits', step: 'Review blood pressure with the physician' },
     pressure_shift: {
       title: 'Pressure shift since a medicine change',
@@ -114,7 +117,7 @@ export const insights = {
     highAverage_one: 'The only reading in 14 days was {{mean}}. The limit is {{limit}}.',
     highAverage_other: 'The average of {{count}} readings is {{mean}}. The limit is {{limit}}.',
     sustainedHigh: 'Above {{threshold}} twice within 24 hours, most recently {{reading}}.',
-    veryHigh: 'Above {{threshold}} on two days running, most recently on {{date}}. The highest was {{highest}}.',
+    veryHigh: 'Above {{threshold}} on two days running, most recently on {{date}}, reaching {{highest}}.',
     variability:
       '{{readings}} readings ran from {{lowest}} to {{highest}}. Variability is {{variation}}%; the usual goal is {{goal}}% or less.',
     atTime: {

@@ -32,7 +32,10 @@ export const insights: typeof english = {
       title: 'Caída cerca de una presión baja',
       step: 'Mida la presión en la cama y de pie, e informe al médico',
     },
-    very_high: { title: 'Muy alta dos días seguidos', step: 'Busque signos de enfermedad e informe al médico' },
+    very_high: {
+      title: 'Muy alta dos días seguidos',
+      step: 'Informe al médico de las subidas y de cualquier signo de enfermedad',
+    },
     sustained_high: { title: 'Alta dos veces en un día', step: 'Informe al médico de las lecturas altas' },
     highs_after_missed_doses: {
       title: 'Subidas tras dosis no tomadas',
@@ -57,9 +60,12 @@ export const insights: typeof english = {
     poor_intake: { title: 'Come poco', step: 'Pregunte qué le dificulta comer y avise a enfermería o al dietista' },
     highs_at_time: {
       title: 'Subidas a la misma hora',
-      step: 'Revise qué come antes de esa hora y muestre el patrón al médico',
+      step: 'Revise con el médico esta hora del día',
     },
-    highs_in_context: { title: 'Subidas en torno a las comidas', step: 'Revise las comidas y el patrón con el médico' },
+    highs_in_context: {
+      title: 'Subidas en torno a las comidas',
+      step: 'Revise con el médico estas lecturas y las comidas',
+    },
     pressure_average: { title: 'Presión fuera de sus límites', step: 'Revise la presión arterial con el médico' },
     pressure_shift: {
       title: 'Otra presión desde un cambio de medicación',
@@ -125,7 +131,7 @@ export const insights: typeof english = {
     highAverage_one: 'La única lectura en 14 días fue {{mean}}. El límite es {{limit}}.',
     highAverage_other: 'El promedio de {{count}} lecturas es {{mean}}. El límite es {{limit}}.',
     sustainedHigh: 'Por encima de {{threshold}} dos veces en 24 horas; la última, {{reading}}.',
-    veryHigh: 'Por encima de {{threshold}} dos días seguidos; el último, el {{date}}. La más alta fue {{highest}}.',
+    veryHigh: 'Por encima de {{threshold}} dos días seguidos; el último, el {{date}}. Llegó a {{highest}}.',
     variability:
       '{{readings}} lecturas fueron de {{lowest}} a {{highest}}. La variabilidad es del {{variation}} %; el objetivo habitual es {{goal}} % o menos.',
     atTime: {
