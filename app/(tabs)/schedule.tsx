@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../components/kit';
-import { useWording } from '../../lib/wording';
-
-export default function ScheduleTab(): ReactNode {
-  const { t } = useWording();
-  return <Screen tab title={t('kit.tabs.schedule')} />;
-}
+export { ScheduleScreen as default } from '../../components/schedule/ScheduleScreen';

@@ -18,7 +18,7 @@ export interface Reminder {
   isLast: boolean;
 }
 
-interface ReminderRecords extends DoseRecords {
+export interface ReminderRecords extends DoseRecords {
   patients: readonly Pick<Patient, 'id' | 'absences' | 'room'>[];
 }
 
