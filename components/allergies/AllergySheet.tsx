@@ -5,6 +5,7 @@ import { newId } from '../../lib/api';
 import { save } from '../../lib/outbox';
 import { useWording } from '../../lib/wording';
 import { Banner, Button, Chips, FormSheet, NoteSheet, showMessage, TextField, useForm } from '../kit';
+import { usePatientLine } from '../patients/usePatientLine';
 import { AllergenField } from './AllergenField';
 import { useAffectedMedicines } from './useAllergies';
 
@@ -32,7 +33,7 @@ export function AllergySheet({ patient, allergy, onClose }: AllergySheetProps): 
     },
   });
   const affected = useAffectedMedicines(patient.id, { allergen: form.values.allergen });
-  const subtitle = `${patient.name} · ${t('common.room', { room: patient.room })}`;
+  const subtitle = usePatientLine(patient);
 
   return (
     <FormSheet

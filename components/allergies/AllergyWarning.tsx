@@ -35,6 +35,9 @@ export function AllergyWarning({ patient, check, offline }: AllergyWarningProps)
 
   return (
     <View className="gap-2">
+      {check.correctedTo.length > 0 && (
+        <Banner tone="info" message={t('allergies.check.correctedTo', { names: check.correctedTo.join(', ') })} />
+      )}
       {LEVELS.map(({ level, tone, color }) => {
         const conflicts = check.conflicts.filter((conflict) => conflict.level === level);
         if (conflicts.length === 0) return null;

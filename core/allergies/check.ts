@@ -23,9 +23,11 @@ export interface AllergyCheck<Allergy extends Checkable = Checkable> {
   verdict: Verdict;
   /** The gravest conflict of each allergy that has one, blocks first. */
   conflicts: Conflict<Allergy>[];
-  /** Allergies that could not be ruled out, since part of their text is unknown. */
+  /** Allergies that could not be ruled out, since part of their text is unknown or ambiguous. */
   unknownAllergies: Allergy[];
   unknownMedicine: boolean;
+  /** The ingredients that a misspelt name was taken for; none when it needed no correction. */
+  correctedTo: string[];
 }
 
 const SHORTEST_NAME = 4;
@@ -48,6 +50,11 @@ function linksToClass(allergens: string[], classId: string): { links: Link[]; in
   const found = gravestFirst(byMember.filter((link) => link !== undefined));
   if (found.length < byMember.length) return { links: [], inDoubt: found.length > 0 };
   return { links: found.slice(-1).map((link) => ({ ...link, ingredient: classId })), inDoubt: false };
+}
+
+function mayMeanAConflict(allergens: string[], { ingredients }: Resolution): boolean {
+  const meant = allergens.flatMap((allergen) => substanceNamed(allergen)?.mayMean ?? []);
+  return ingredients.some((ingredient) => linksTo(meant, ingredient).length > 0);
 }
 
 /** What the catalogue lacks is still compared by name. */
@@ -85,11 +92,12 @@ export function checkAllergies<Allergy extends Checkable>(
       ...linksByName(allergy, allergen, medicine, drug),
     ]);
     if (link) found.push({ ...link, allergy });
-    if (!allergen.complete && link?.level !== 'block') unknownAllergies.push(allergy);
+    const isInDoubt = !allergen.complete || mayMeanAConflict(allergens, drug);
+    if (isInDoubt && link?.level !== 'block') unknownAllergies.push(allergy);
     unknownMedicine ||= ofClasses.some(({ inDoubt }) => inDoubt);
   }
 
   const conflicts = gravestFirst(found);
   const verdict = conflicts[0]?.level ?? (unknownMedicine || unknownAllergies.length > 0 ? 'unchecked' : 'clear');
-  return { verdict, conflicts, unknownAllergies, unknownMedicine };
+  return { verdict, conflicts, unknownAllergies, unknownMedicine, correctedTo: drug.corrected ? drug.ingredients : [] };
 }

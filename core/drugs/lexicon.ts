@@ -1,7 +1,7 @@
 import { CLASSES, distinct, INGREDIENTS, lazily, OTHER_ALLERGENS, PRODUCTS } from './catalogue';
 import words from './data/words.json';
 import type { Meaning } from './schema';
-import { phraseOf, soundOf, typosBetween } from './spelling';
+import { phraseOf, soundOf } from './spelling';
 
 export interface Term extends Meaning {
   /** `symptom` words are harmless in an allergy, but can name another product: Tylenol Cold is not Tylenol. */
@@ -48,57 +48,13 @@ export const allTerms = lazily((): { phrase: string; term: Term }[] =>
 const index = lazily(() => {
   const byPhrase = new Map<string, Term>();
   const bySound = new Map<string, Term>();
-  const vocabulary = new Set<string>();
-  for (const { phrase, term: entry } of allTerms()) {
-    const sounds = phrase.split(' ').map(soundOf);
-    if (!byPhrase.has(phrase)) byPhrase.set(phrase, entry);
-    if (!bySound.has(sounds.join(' '))) bySound.set(sounds.join(' '), entry);
-    for (const sound of sounds) vocabulary.add(sound);
+  // In reverse, so that where two sound alike the earlier one stays: a medicine before a class or a filler.
+  for (const { phrase, term: entry } of [...allTerms()].reverse()) {
+    byPhrase.set(phrase, entry);
+    bySound.set(phrase.split(' ').map(soundOf).join(' '), entry);
   }
-  const byInitial = new Map<string, string[]>();
-  for (const sound of vocabulary) {
-    const sameInitial = byInitial.get(sound.charAt(0));
-    if (sameInitial) sameInitial.push(sound);
-    else byInitial.set(sound.charAt(0), [sound]);
-  }
-  return { byPhrase, bySound, vocabulary, byInitial };
+  return { byPhrase, bySound };
 });
 
 export const termSpelled = (phrase: string): Term | undefined => index().byPhrase.get(phrase);
 export const termSounding = (sounds: string): Term | undefined => index().bySound.get(sounds);
-
-export interface Reading {
-  /** The known sounds that a word may stand for; none when it is unknown. */
-  sounds: string[];
-  /** False for a guess, which may warn but never clear. */
-  sure: boolean;
-}
-
-const SHORTEST_CORRECTED = 5;
-const SHORTEST_WITH_TWO_TYPOS = 8;
-const SHORTEST_SURE = 6;
-const LONGEST_CORRECTED = 30;
-
-const meaningOf = (sound: string): string => {
-  const entry = termSounding(sound);
-  return entry ? [...entry.ingredients, ...entry.classes].join() : sound;
-};
-
-/** Reads a misspelt or cut-off word. A known word is never corrected, and neither is a first letter. */
-export function readWord(word: string): Reading {
-  const sound = soundOf(word);
-  const { vocabulary, byInitial } = index();
-  if (vocabulary.has(sound)) return { sounds: [sound], sure: true };
-  if (word.length < SHORTEST_CORRECTED || word.length > LONGEST_CORRECTED) return { sounds: [], sure: false };
-
-  const candidates = (byInitial.get(sound.charAt(0)) ?? []).filter((known) => known.length >= SHORTEST_CORRECTED);
-  const within = (typos: number): string[] =>
-    candidates.filter((known) => Math.abs(known.length - sound.length) <= typos && typosBetween(sound, known) <= typos);
-  const agree = (sounds: string[]): boolean => distinct(sounds.map(meaningOf)).length === 1;
-
-  const near = within(1);
-  const completions = candidates.filter((known) => known.startsWith(sound));
-  if (near.length) return { sounds: near, sure: agree([...near, ...completions]) && word.length >= SHORTEST_SURE };
-  if (agree(completions)) return { sounds: completions, sure: word.length >= SHORTEST_SURE };
-  return { sounds: word.length >= SHORTEST_WITH_TWO_TYPOS ? within(2) : [], sure: false };
-}

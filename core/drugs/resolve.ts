@@ -1,9 +1,10 @@
 import { MAX_NAME } from '../api/fields';
 import { distinct, ingredientCoded, lineageOf, substanceNamed } from './catalogue';
-import vocabulary from './data/words.json';
-import { readWord, termSounding, termSpelled, type Reading, type Term } from './lexicon';
+import { correct, recognise, UNKNOWN, type Reading } from './correction';
+import cues from './data/words.json';
+import { termSounding, termSpelled, type Term } from './lexicon';
 import type { Meaning, Named } from './schema';
-import { isNumber, soundOf, wordsOf, type Word } from './spelling';
+import { isNumber, wordsOf, type Word } from './spelling';
 
 export interface Resolution extends Meaning {
   /** The names found, in the order of the text. */
@@ -15,33 +16,60 @@ export interface Resolution extends Meaning {
   complete: boolean;
 }
 
-type ReadWord = Word & Reading;
+type Side = 'allergen' | 'medicine';
+type ReadWord = Word & Reading & { corrected: boolean };
 
 const LONGEST_PHRASE = 6;
-const SALT_OR_NAME = new Set(vocabulary.saltOrName);
-const JOINING = new Set(vocabulary.joining);
-const BEFORE_A_PURPOSE = new Set(vocabulary.beforeAPurpose);
-const AFTER_A_COUNT = new Set(vocabulary.afterACount);
+/** Correcting is the slow step. Words past this many stay unknown, which is safe. */
+const MAX_CORRECTIONS = 6;
+const MAX_REMEMBERED = 4000;
+const LATEST_CLOCK_NUMBER = 59;
+const MINERALS = new Set(cues.minerals);
+const JOINING = new Set(cues.joining);
+const BEFORE_A_PURPOSE = new Set(cues.beforeAPurpose);
+const AFTER_A_COUNT = new Set(cues.afterACount);
+
+function readWords(text: string): ReadWord[] {
+  let corrections = 0;
+  return wordsOf(text).map((word) => {
+    const known = isNumber(word.text) ? { sounds: [word.text], sure: true } : recognise(word.text);
+    const reading = known ?? (corrections++ < MAX_CORRECTIONS ? correct(word.text) : UNKNOWN);
+    return { ...word, ...reading, corrected: reading.sounds.length > 0 && !known?.sure };
+  });
+}
 
 /** The longest known phrase that starts at a word. "Tylenol 3" is a product, but not in "Tylenol 3 times a day". */
-function phraseAt(words: ReadWord[], start: number): { term: Term; length: number } | undefined {
+function phraseAt(words: ReadWord[], start: number): { term?: Term; length: number } {
   for (let length = Math.min(LONGEST_PHRASE, words.length - start); length > 0; length--) {
     const span = words.slice(start, start + length);
     if (span.some((word, index) => index > 0 && word.after === 'comma')) continue;
-    if (isNumber(span.at(-1)?.text ?? '') && AFTER_A_COUNT.has(words[start + length]?.text ?? '')) continue;
+    if (length === 2 && isNumber(span[1]?.text ?? '') && AFTER_A_COUNT.has(words[start + 2]?.text ?? '')) continue;
     const term =
       termSpelled(span.map(({ text }) => text).join(' ')) ??
       termSounding(span.map(({ sounds }) => sounds[0] ?? '?').join(' '));
     if (term) return { term, length };
   }
-  return undefined;
+  return { length: 1 };
+}
+
+/** Calcium is only a salt in "atorvastatin calcium", and PEN is penicillin only as an allergen by itself. */
+function onlyDescribes(word: string, previous: string, followsAName: boolean, side: Side): boolean {
+  if (MINERALS.has(word)) return followsAName && !MINERALS.has(previous);
+  return /^pens?$/.test(word) && (followsAName || side === 'medicine');
+}
+
+/** "PM" and "Plus" mark another product, unless one tells the time or the other leads to a further name. */
+function isHarmless(words: ReadWord[], at: number): boolean {
+  const { text } = words[at] as ReadWord;
+  if (text === 'pm') return Number(words[at - 1]?.text) <= LATEST_CLOCK_NUMBER;
+  if (text === 'plus') return phraseAt(words, at + 1).term?.kind === 'name';
+  return isNumber(text);
 }
 
 const holds = (classId: string, terms: Term[]): boolean =>
   terms.some(({ ingredients }) => ingredients.some((name) => lineageOf(name).includes(classId)));
 
-function readText(text: string, side: 'allergen' | 'medicine') {
-  const words = wordsOf(text).map((word): ReadWord => ({ ...word, ...readWord(word.text) }));
+function findNames(words: ReadWord[], side: Side): { terms: Term[]; unknownWords: string[]; saysNoAllergy: boolean } {
   const items: Term[][] = [[]];
   const unknownWords: string[] = [];
   let saysNoAllergy = false;
@@ -51,18 +79,15 @@ function readText(text: string, side: 'allergen' | 'medicine') {
     const word = words[at] as ReadWord;
     if (word.after !== 'space' || JOINING.has(word.text)) items.push([]);
     const item = items.at(-1) as Term[];
-    const { term, length = 1 } = phraseAt(words, at) ?? {};
+    const { term, length } = phraseAt(words, at);
     symptomsExpected ||= BEFORE_A_PURPOSE.has(word.text);
-    saysNoAllergy ||= term?.kind === 'noAllergy';
+    saysNoAllergy ||= term?.kind === 'noAllergy' && side === 'allergen';
+    if (term ? term.kind === 'symptom' && !symptomsExpected : !isHarmless(words, at)) unknownWords.push(word.text);
 
-    const isClockTime = word.text === 'pm' && isNumber(words[at - 1]?.text ?? '') && Number(words[at - 1]?.text) <= 30;
-    const isUnknown = term ? term.kind === 'symptom' && !symptomsExpected : !isNumber(word.text) && !isClockTime;
-    if (isUnknown) unknownWords.push(word.text);
-
-    // Calcium is a medicine by itself, and only a salt in "atorvastatin calcium".
-    const isSalt = length === 1 && item.length > 0 && SALT_OR_NAME.has(word.text);
-    const otherReadings = word.sounds.slice(1).flatMap((sound) => termSounding(sound) ?? []);
-    if (!isSalt) item.push(...[term ?? [], otherReadings].flat().filter(({ kind }) => kind === 'name'));
+    if (length > 1 || !onlyDescribes(word.text, words[at - 1]?.text ?? '', item.length > 0, side)) {
+      const otherReadings = word.sounds.slice(1).flatMap((sound) => termSounding(sound) ?? []);
+      item.push(...[term ?? [], otherReadings].flat().filter(({ kind }) => kind === 'name'));
+    }
     at += length;
   }
 
@@ -70,18 +95,12 @@ function readText(text: string, side: 'allergen' | 'medicine') {
   const terms = (side === 'allergen' ? items : [items.flat()]).flatMap((item) =>
     item.filter(({ classes }) => !classes.some((classId) => holds(classId, item))),
   );
-  return {
-    terms: distinct(terms),
-    unknownWords,
-    saysNoAllergy: saysNoAllergy && side === 'allergen',
-    guessed: words.some(({ sounds, sure }) => sounds.length > 0 && !sure),
-    corrected: words.some((word) => word.sounds.length > 0 && word.sounds[0] !== soundOf(word.text)),
-  };
+  return { terms: distinct(terms), unknownWords, saysNoAllergy };
 }
 
-/** Resolves a text, and its code if it has one, to ingredients and classes. Text past a name's limit counts as unknown. */
-export function resolve({ name, rxcui }: Named, side: 'allergen' | 'medicine'): Resolution {
-  const { terms, unknownWords, saysNoAllergy, guessed, corrected } = readText(name.slice(0, MAX_NAME), side);
+function resolveAfresh({ name, rxcui }: Named, side: Side): Resolution {
+  const words = readWords(name.slice(0, MAX_NAME));
+  const { terms, unknownWords, saysNoAllergy } = findNames(words, side);
   const coded = rxcui ? ingredientCoded(rxcui) : undefined;
   const ingredients = distinct([...terms.flatMap((term) => term.ingredients), ...(coded ? [coded.name] : [])]);
   const classes = distinct(terms.flatMap((term) => term.classes));
@@ -90,6 +109,20 @@ export function resolve({ name, rxcui }: Named, side: 'allergen' | 'medicine'): 
     ...ingredients.flatMap((ingredient) => substanceNamed(ingredient)?.contains ?? []),
   ]);
   const namesSomething = ingredients.length + classes.length > 0 || saysNoAllergy;
+  const guessed = words.some(({ corrected, sure }) => corrected && !sure);
   const complete = namesSomething && unknownWords.length === 0 && !guessed && name.length <= MAX_NAME;
+  const corrected = words.some((word) => word.corrected);
   return { ingredients, classes, contains, terms, unknownWords, corrected, complete };
+}
+
+// Schedules and insights ask about the same few hundred names many times over.
+const remembered = new Map<string, Resolution>();
+
+/** Resolves a text, and its code if it has one. Text past a name's limit counts as unknown. The result is shared. */
+export function resolve(named: Named, side: Side): Resolution {
+  const key = `${side} ${named.rxcui} ${named.name.slice(0, MAX_NAME + 1)}`;
+  const resolution = remembered.get(key) ?? resolveAfresh(named, side);
+  if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+  remembered.set(key, resolution);
+  return resolution;
 }

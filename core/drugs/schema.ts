@@ -27,10 +27,12 @@ export interface Substance {
   precautions?: string[];
   /** What every make holds without naming it as an active ingredient. */
   contains?: string[];
+  /** What people often mean when they name it as an allergen: sulfur for sulfa. */
+  mayMean?: string[];
 }
 
 /** A combination, or a brand that differs from its plain ingredient. */
-export interface Product extends Omit<Substance, 'name' | 'rxcui' | 'classes' | 'precautions'> {
+export interface Product extends Pick<Substance, 'names' | 'brands' | 'contains'> {
   ingredients: string[];
 }
 

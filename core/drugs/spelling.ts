@@ -11,7 +11,7 @@ const WORD_WITH_GAP = /([^\p{L}\d]*)(\d+(?:\.\d+)?|\p{L}+|$)/gu;
 
 export function wordsOf(text: string): Word[] {
   const words: Word[] = [];
-  for (const [, gap = '', word] of fold(text).matchAll(WORD_WITH_GAP)) {
+  for (const [, gap = '', word] of fold(text).replaceAll('#', ' no ').matchAll(WORD_WITH_GAP)) {
     if (word) words.push({ text: word, after: /[,;]/.test(gap) ? 'comma' : /[-/+&(]/.test(gap) ? 'link' : 'space' });
   }
   return words;
@@ -33,7 +33,7 @@ export function soundOf(word: string): string {
   const singular = word.replace(/s$/, '').replace(/ph/g, 'f');
   if (singular.length < 6) return singular;
   return singular
-    .replace(/^es(?=[cpt])/, 's')
+    .replace(/^es(?=[cpt].{7})/, 's')
     .replace(/th/g, 't')
     .replace(/ch|k/g, 'c')
     .replace(/y/g, 'i')

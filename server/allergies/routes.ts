@@ -3,15 +3,18 @@ import type { Allergy } from '../../core/allergies/schema';
 import { explainConflict } from '../../core/allergies/wording';
 import { calls } from '../../core/api/calls';
 import { searchDrugs } from '../../core/drugs/search';
+import { fold } from '../../core/text/fold';
 import { notFound } from '../access/gate';
 import { onChange, onCreate, onList, wholeList, type RecordContext } from '../http/recordRoutes';
 import { onRequest, type Route } from '../http/route';
+import { recheckMedications } from '../medicines/recheck';
 
-async function afterChange(allergy: Allergy, context: RecordContext): Promise<void> {
+async function afterChange(allergy: Allergy, context: RecordContext, editedAllergyId?: string): Promise<void> {
   const patient = await context.write.lockPatient(allergy.patientId);
   if (!patient) throw notFound();
   // Also on a removal: an empty list must not bring back an answer that the allergy contradicted.
-  await context.write.update('patient', patient, { noKnownAllergies: false });
+  const updated = await context.write.update('patient', patient, { noKnownAllergies: false });
+  await recheckMedications(context, updated, editedAllergyId);
 }
 
 export const allergyRoutes: Route[] = [
@@ -43,7 +46,13 @@ export const allergyRoutes: Route[] = [
 
   onCreate(calls.addAllergy, { after: afterChange }),
 
-  onChange(calls.editAllergy, { after: (allergy, _previous, context) => afterChange(allergy, context) }),
+  onChange(calls.editAllergy, {
+    after(allergy, previous, context) {
+      const isAnotherRisk =
+        fold(allergy.allergen) !== fold(previous.allergen) || allergy.severity !== previous.severity;
+      return afterChange(allergy, context, isAnotherRisk ? allergy.id : undefined);
+    },
+  }),
 
   onChange(calls.removeAllergy, { after: (allergy, _previous, context) => afterChange(allergy, context) }),
 ];

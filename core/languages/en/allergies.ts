@@ -59,7 +59,8 @@ export const allergies = {
     additives: 'Dyes and fillers vary by maker and are not checked.',
     unknownMedicine:
       'The catalogue cannot tell everything that this medicine contains. Check it against the allergies yourself.',
-    unknownAllergies: 'Not recognized: {{names}}. Check this medicine against that yourself.',
+    unknownAllergies: 'It could not be checked against “{{names}}”. Ask the prescriber or the pharmacy.',
+    correctedTo: 'This name was read as {{names}}. Check its spelling against the label.',
     offline: 'There is no connection, so names were matched on this device only. The check runs again when it syncs.',
     notLoaded: 'This patient’s allergies have not loaded. The check runs again when it syncs.',
     askFirst: 'Ask about allergies before the first dose.',

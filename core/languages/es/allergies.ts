@@ -61,7 +61,8 @@ export const allergies: typeof english = {
     clear: 'Sin conflicto con las alergias registradas',
     additives: 'Los colorantes y excipientes varían según el fabricante y no se comprueban.',
     unknownMedicine: 'El catálogo no sabe todo lo que contiene este medicamento. Compárelo usted con las alergias.',
-    unknownAllergies: 'No se reconoce: {{names}}. Compárelo usted con este medicamento.',
+    unknownAllergies: 'No se pudo comprobar frente a «{{names}}». Consulte al médico o a la farmacia.',
+    correctedTo: 'Este nombre se leyó como {{names}}. Compare la ortografía con la etiqueta.',
     offline:
       'No hay conexión: los nombres solo se compararon en este dispositivo. Se comprobará de nuevo al sincronizar.',
     notLoaded: 'Las alergias de este paciente no se han cargado. Se comprobará de nuevo al sincronizar.',

@@ -1,0 +1,71 @@
+import { distinct, lazily } from './catalogue';
+import { allTerms, termSounding } from './lexicon';
+import { soundOf, typosBetween } from './spelling';
+
+export interface Reading {
+  /** The known sounds that a word may stand for; none when it is unknown. */
+  sounds: string[];
+  /** False for a guess, which may warn but never clear. */
+  sure: boolean;
+}
+
+export const UNKNOWN: Reading = { sounds: [], sure: false };
+
+const SHORTEST_CORRECTED = 5;
+const SHORTEST_SURE = 8;
+const SHORTEST_WITH_TWO_TYPOS = 8;
+
+const vocabulary = lazily(() => {
+  const spellings = new Set<string>();
+  const sounds = new Set<string>();
+  const genericSounds = new Set<string>();
+  for (const { phrase, term } of allTerms()) {
+    for (const word of phrase.split(' ')) {
+      const sound = soundOf(word);
+      spellings.add(word);
+      sounds.add(sound);
+      if (!term.isBrand) genericSounds.add(sound);
+    }
+  }
+  const byInitial = new Map<string, string[]>();
+  for (const sound of [...sounds].filter(({ length }) => length >= SHORTEST_CORRECTED)) {
+    if (!byInitial.get(sound.charAt(0))?.push(sound)) byInitial.set(sound.charAt(0), [sound]);
+  }
+  return { spellings, sounds, genericSounds, byInitial };
+});
+
+/** A word as the catalogue spells it, or as another language does. Brands have no other spellings. */
+export function recognise(word: string): Reading | undefined {
+  const { spellings, sounds, genericSounds } = vocabulary();
+  const sound = soundOf(word);
+  return sounds.has(sound) ? { sounds: [sound], sure: spellings.has(word) || genericSounds.has(sound) } : undefined;
+}
+
+function meaningOf(sound: string): string {
+  const term = termSounding(sound);
+  return term ? [...term.ingredients, ...term.classes].join() : sound;
+}
+
+const agree = (sounds: string[]): boolean => distinct(sounds.map(meaningOf)).length === 1;
+
+/**
+ * Reads a misspelt or cut-off word, keeping its first letter: iodine is not Lodine. Only a long generic name is
+ * corrected with confidence, since a short word or a brand is often one letter from a real, unlisted medicine.
+ */
+export function correct(word: string): Reading {
+  if (word.length < SHORTEST_CORRECTED) return UNKNOWN;
+  const sound = soundOf(word);
+  const { genericSounds, byInitial } = vocabulary();
+  const isGeneric = (known: string): boolean => genericSounds.has(known);
+  const candidates = byInitial.get(sound.charAt(0)) ?? [];
+  const within = (typos: number): string[] =>
+    candidates.filter((known) => Math.abs(known.length - sound.length) <= typos && typosBetween(sound, known) <= typos);
+
+  const near = within(1);
+  const completions = candidates.filter((known) => known.startsWith(sound) && isGeneric(known));
+  const isLong = word.length >= SHORTEST_SURE;
+  if (near.length > 0)
+    return { sounds: near, sure: isLong && near.some(isGeneric) && agree([...near, ...completions]) };
+  if (agree(completions)) return { sounds: completions, sure: isLong };
+  return sound.length >= SHORTEST_WITH_TWO_TYPOS ? { sounds: within(2), sure: false } : UNKNOWN;
+}
