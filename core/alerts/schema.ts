@@ -29,7 +29,7 @@ export type AlertFacts =
   | { about: 'allergy'; medicine: string; allergen: string };
 
 /** Why the product itself resolved an alert. */
-export type Resolution = 'entered_in_error' | 'marked_late' | 'patient_archived' | 'cause_removed';
+export type Resolution = 'entered_in_error' | 'marked_late' | 'patient_archived' | 'overridden' | 'cause_removed';
 
 export interface Alert {
   id: string;

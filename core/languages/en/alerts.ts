@@ -61,6 +61,7 @@ export const alerts = {
     entered_in_error: 'The entry was marked as entered in error',
     marked_late: 'The dose was marked late',
     patient_archived: 'The patient was archived',
+    overridden: 'The medicine was kept with an override reason',
     cause_removed: 'Its cause was removed',
   },
   timeline: {

@@ -65,6 +65,7 @@ export const alerts: typeof english = {
     entered_in_error: 'El registro se marcó como erróneo',
     marked_late: 'La dosis se registró tarde',
     patient_archived: 'El paciente fue archivado',
+    overridden: 'Se mantuvo el medicamento con un motivo de excepción',
     cause_removed: 'Su causa ha desaparecido',
   },
   timeline: {
