@@ -9,8 +9,10 @@ import { offerPassword } from './PasswordOffer';
 import { submitCall } from './submitCall';
 import { WelcomeFrame } from './WelcomeFrame';
 
-export interface SentCode extends Pick<ServerInfo, 'codesGoTo'> {
+export interface SentCode {
   email: string;
+  /** Absent when the code came from an admin. */
+  codesGoTo?: ServerInfo['codesGoTo'];
 }
 
 export function CodeStep({ email, codesGoTo, onBack }: SentCode & { onBack: () => void }): ReactNode {
@@ -26,7 +28,10 @@ export function CodeStep({ email, codesGoTo, onBack }: SentCode & { onBack: () =
   const resend = (): unknown => attempt(() => request('requestCode', { body: { email } }), t('accounts.code.resent'));
 
   return (
-    <WelcomeFrame title={t('accounts.code.title')} message={t(`accounts.code.sentTo.${codesGoTo}`, { email })}>
+    <WelcomeFrame
+      title={t('accounts.code.title')}
+      message={t(codesGoTo ? `accounts.code.sentTo.${codesGoTo}` : 'accounts.code.held', { email })}
+    >
       <TextField
         label={t('accounts.code.label')}
         large

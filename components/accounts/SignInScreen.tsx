@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { calls } from '../../core/api/calls';
 import { LANGUAGES } from '../../core/languages';
 import { ADDRESS_IS_FIXED, request, useServerAddress, useServerRead } from '../../lib/api';
 import { setPreferences } from '../../lib/preferences';
 import { signIn, useSession } from '../../lib/session';
 import { useWording } from '../../lib/wording';
 import { Banner, Button, Card, SubmitButton, Text, useForm } from '../kit';
+import { EntriesOnDevice } from '../offline/EntriesOnDevice';
 import { CodeStep, type SentCode } from './CodeStep';
 import { EmailField } from './EmailField';
 import { languageName } from './languageName';
@@ -53,13 +55,20 @@ export function SignInScreen(): ReactNode {
     initial: { email: expiredEmail ?? '', password: '' },
     async onSubmit({ email, password }) {
       if (withPassword) await signIn(await submitCall('verifyPassword', { email, password }));
-      else setSent({ email: email.trim(), ...(await submitCall('requestCode', { email })) });
+      else setSent({ email: email.trim().toLowerCase(), ...(await submitCall('requestCode', { email })) });
     },
   });
 
   function switchMethod(): void {
     form.reset({ email: form.values.email, password: '' });
     setWithPassword(!withPassword);
+  }
+
+  /** Asking for a code would end the one that an admin has issued. */
+  function enterHeldCode(): void {
+    const parsed = calls.requestCode.body.safeParse(form.values);
+    if (parsed.success) setSent(parsed.data);
+    else form.refuse(parsed.error);
   }
 
   if (choosingServer) return <ServerStep onDone={() => setChoosingServer(false)} />;
@@ -70,6 +79,7 @@ export function SignInScreen(): ReactNode {
       message={withPassword ? undefined : t('accounts.signInMessage')}
       footer={
         <>
+          <EntriesOnDevice />
           <DemoEntry />
           <View className="flex-row flex-wrap justify-center">
             <OtherLanguages />
@@ -97,12 +107,15 @@ export function SignInScreen(): ReactNode {
       )}
       <View className="gap-2">
         <SubmitButton form={form} submitLabel={t(withPassword ? 'accounts.signIn' : 'accounts.sendCode')} />
-        <Button
-          compact
-          variant="quiet"
-          label={t(withPassword ? 'accounts.useCode' : 'accounts.usePassword')}
-          onPress={switchMethod}
-        />
+        <View className="-mx-3 flex-row flex-wrap justify-center">
+          <Button
+            compact
+            variant="quiet"
+            label={t(withPassword ? 'accounts.useCode' : 'accounts.usePassword')}
+            onPress={switchMethod}
+          />
+          <Button compact variant="quiet" label={t('accounts.haveCode')} onPress={enterHeldCode} />
+        </View>
       </View>
     </WelcomeFrame>
   );

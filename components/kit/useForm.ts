@@ -52,6 +52,8 @@ export interface Form<Values extends FieldValues> extends FormStatus {
   set: <Name extends FieldPath<Values>>(name: Name, value: FieldPathValue<Values, Name>) => void;
   focus: (name: FieldPath<Values>) => void;
   reset: (values: Values) => void;
+  /** Shows an error as if `onSubmit` had thrown it. */
+  refuse: (error: unknown) => void;
 }
 
 const changesIn = <Values extends FieldValues>(values: Values, saved: FieldValues = {}): Partial<Values> =>
@@ -81,7 +83,7 @@ export function useForm<Values extends FieldValues>({
     clearErrors([name, 'root' as typeof name]);
   };
 
-  function show(error: unknown): void {
+  function refuse(error: unknown): void {
     if (!isRefusal(error)) reportFault(error);
     haptics.error();
     const problems = problemsIn(error).map((problem) => ({
@@ -106,7 +108,7 @@ export function useForm<Values extends FieldValues>({
       const outcome = await onSubmit(getValues(), changesIn(getValues(), defaultValues));
       if (outcome !== false) reset(getValues());
     } catch (error) {
-      show(error);
+      refuse(error);
     } finally {
       submitting.current = false;
       setBusy(false);
@@ -120,6 +122,7 @@ export function useForm<Values extends FieldValues>({
     error: errors.root?.message,
     submit,
     set,
+    refuse,
     reset: (next) => reset(next),
     focus: (name) => inputs.get(name)?.focus(),
     field(name) {

@@ -73,7 +73,7 @@ it('signs in with a password that was set on offer, and opens Patients whatever 
   await see(first, 'Password saved');
 
   const page = await openApp(server, null, { path: '/devices' });
-  await button(page, 'Use a password instead').click();
+  await button(page, 'Use a password').click();
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill('another password');
   await button(page, 'Sign in').click();

@@ -9,8 +9,9 @@ export const accounts = {
   reveal: 'Show what is typed',
   conceal: 'Hide what is typed',
   sendCode: 'Send code',
-  usePassword: 'Use a password instead',
-  useCode: 'Use a code instead',
+  usePassword: 'Use a password',
+  haveCode: 'I have a code',
+  useCode: 'Use a code',
   code: {
     title: 'Enter your code',
     label: 'Six-digit code',
@@ -19,6 +20,7 @@ export const accounts = {
       terminal:
         'This server sends no email. The code for {{email}} is printed in the server’s terminal, or an admin can issue you one.',
     },
+    held: 'Type the code that you were given for {{email}}.',
     resend: 'Send a new code',
     resent: 'A new code was sent',
   },

@@ -12,6 +12,7 @@ export const accounts: typeof english = {
   conceal: 'Ocultar lo escrito',
   sendCode: 'Enviar código',
   usePassword: 'Usar una contraseña',
+  haveCode: 'Tengo un código',
   useCode: 'Usar un código',
   code: {
     title: 'Escriba su código',
@@ -21,6 +22,7 @@ export const accounts: typeof english = {
       terminal:
         'Este servidor no envía correos. El código de {{email}} aparece en la terminal del servidor, o un administrador puede darle uno.',
     },
+    held: 'Escriba el código que le dieron para {{email}}.',
     resend: 'Enviar otro código',
     resent: 'Se envió otro código',
   },

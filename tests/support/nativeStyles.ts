@@ -1,0 +1,2 @@
+// Stands in for global.css, which Metro compiles and jest cannot.
+export {};
