@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Dose } from '../../core/medicines/doses';
+import { isUpcoming, type Dose } from '../../core/medicines/doses';
 import type { DoseStatus } from '../../core/medicines/schema';
 import type { Instant } from '../../core/time/instants';
 import { useWording } from '../../lib/wording';
@@ -13,8 +13,8 @@ export const DOSE_LOOKS = {
   due: { tone: 'info', icon: 'time-outline' },
 } satisfies Record<DoseStatus, { tone: Tone; icon: IconName }>;
 
-export function DoseTag({ dose, now }: { dose: Pick<Dose, 'status' | 'dueAt'>; now: Instant }): ReactNode {
+export function DoseTag({ dose, now }: { dose: Dose; now: Instant }): ReactNode {
   const { t } = useWording();
-  if (dose.status === 'due' && dose.dueAt > now) return <Tag tone="neutral" label={t('medicines.status.upcoming')} />;
+  if (isUpcoming(dose, now)) return <Tag tone="neutral" label={t('medicines.status.upcoming')} />;
   return <Tag tone={DOSE_LOOKS[dose.status].tone} label={t(`medicines.status.${dose.status}`)} />;
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { capitalised } from '../../core/allergies/wording';
-import type { DoseRecords } from '../../core/medicines/doses';
+import { isUpcoming, type DoseRecords } from '../../core/medicines/doses';
 import { historyOf } from '../../core/medicines/history';
 import type { Medication } from '../../core/medicines/schema';
 import { describeDates, describeSchedule } from '../../core/medicines/wording';
@@ -30,7 +30,7 @@ export function MedicineCard({ order, records, now, onMark }: MedicineCardProps)
   const history = records && historyOf(order.seriesId, records, facility, now);
   const waiting = history
     ?.flatMap((day) => day.doses)
-    .findLast((dose) => dose.status === 'due' && dose.dueAt <= now && dose.order.id === order.id);
+    .findLast((dose) => dose.status === 'due' && !isUpcoming(dose, now) && dose.order.id === order.id);
   const action = order.asNeeded
     ? t('medicines.recordDose')
     : waiting && t('medicines.markDue', { time: wording.time(waiting.dueAt) });

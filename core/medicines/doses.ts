@@ -25,6 +25,10 @@ export interface DoseRecords {
 
 export const doseKey = (medicationId: string, dueAt: Instant): string => `${medicationId}@${dueAt}`;
 
+/** An owed dose is due from its entry, which a screen's clock may not have reached yet. */
+export const isUpcoming = ({ order, dueAt, status }: Dose, now: Instant): boolean =>
+  status === 'due' && dueAt > now && dueAt !== order.owedAt;
+
 function outranks(mark: DoseMark, other: DoseMark): boolean {
   if ((mark.status === 'given') !== (other.status === 'given')) return mark.status === 'given';
   const earlier = (compareInstants(mark.at, other.at) || (mark.id < other.id ? -1 : 1)) < 0;
