@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { byName, byRoom, searchPatients } from '../../core/patients/roster';
+import { byAttention, byName, byRoom, searchPatients } from '../../core/patients/roster';
 import { refresh, useRecord, useRecords } from '../../lib/cache';
 import { useNow } from '../../lib/clock';
+import { useAttention } from '../../lib/insights/useAttention';
 import { useWording } from '../../lib/wording';
-import { AddButton, EmptyState, List, Screen, SearchField, Segments } from '../kit';
+import { AddButton, Button, EmptyState, Loaded, List, Screen, SearchField, Segments } from '../kit';
 import { AddReadingSheet } from '../vitals/AddReadingSheet';
-import { NotLoaded } from './NotLoaded';
+import { useRound } from '../vitals/round/roundStore';
 import { PatientCard } from './PatientCard';
 import { useLookAlikes } from './usePatientLine';
 
-const ORDERS = ['room', 'name'] as const;
+const ORDERS = ['room', 'name', 'attention'] as const;
 type Order = (typeof ORDERS)[number];
 
 export function PatientsScreen(): ReactNode {
@@ -24,8 +25,13 @@ export function PatientsScreen(): ReactNode {
   const [refreshing, setRefreshing] = useState(false);
   const [measuredId, setMeasuredId] = useState<string | null>(null);
   const measured = useRecord('patient', measuredId);
+  const attention = useAttention(order === 'attention');
+  const hasRound = useRound() !== null;
 
-  const sorted = useMemo(() => [...patients.data].sort(order === 'name' ? byName : byRoom), [patients.data, order]);
+  const sorted = useMemo(
+    () => [...patients.data].sort({ room: byRoom, name: byName, attention: byAttention(attention) }[order]),
+    [patients.data, order, attention],
+  );
   const sought = useDeferredValue(search);
   const found = useMemo(() => searchPatients(sorted, sought), [sorted, sought]);
   const add = { label: t('patients.add'), onPress: () => router.push('/patients/new') };
@@ -39,25 +45,55 @@ export function PatientsScreen(): ReactNode {
 
   const empty = hasPatients ? (
     <EmptyState icon="search" title={t('patients.noMatch.title')} message={t('patients.noMatch.message')} />
-  ) : patients.status === 'ready' ? (
-    <EmptyState
-      icon="people-outline"
-      title={t('patients.empty.title')}
-      message={t('patients.empty.message')}
-      action={{ ...add, icon: 'add' }}
-    />
   ) : (
-    <NotLoaded {...patients} />
+    <Loaded query={patients}>
+      {() => (
+        <EmptyState
+          icon="people-outline"
+          title={t('patients.empty.title')}
+          message={t('patients.empty.message')}
+          action={{ ...add, icon: 'add' }}
+        />
+      )}
+    </Loaded>
   );
 
   return (
-    <Screen tab scroll={false} title={t('kit.tabs.patients')} floating={hasPatients && <AddButton {...add} />}>
+    <Screen
+      tab
+      scroll={false}
+      title={t('kit.tabs.patients')}
+      floating={hasPatients && <AddButton {...add} />}
+      actions={
+        hasPatients && (
+          <Button
+            compact
+            variant={hasRound ? 'primary' : 'soft'}
+            label={t('vitals.round.title')}
+            spokenLabel={t(hasRound ? 'vitals.round.resume' : 'vitals.round.title')}
+            onPress={() => router.push('/round')}
+          />
+        )
+      }
+    >
       <List
         data={found}
         keyExtractor={({ id }) => id}
         refreshing={refreshing}
         onRefresh={pull}
         ListEmptyComponent={empty}
+        maxToRenderPerBatch={4}
+        ListFooterComponent={
+          patients.status === 'ready' ? (
+            <Button
+              compact
+              variant="quiet"
+              className="self-center"
+              label={t('patients.archive.title')}
+              onPress={() => router.push('/patients/deleted')}
+            />
+          ) : null
+        }
         ListHeaderComponent={
           hasPatients ? (
             <View className="gap-3">
@@ -72,7 +108,13 @@ export function PatientsScreen(): ReactNode {
           ) : null
         }
         renderItem={({ item }) => (
-          <PatientCard patient={item} now={now} hasLookAlike={alike.has(item.id)} onAddReading={setMeasuredId} />
+          <PatientCard
+            patient={item}
+            now={now}
+            hasLookAlike={alike.has(item.id)}
+            reason={attention.get(item.id)?.reason}
+            onAddReading={setMeasuredId}
+          />
         )}
       />
       {measured && <AddReadingSheet patient={measured} onClose={() => setMeasuredId(null)} />}

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import type { PatientRow } from '../../core/patients/schema';
 import { useRecord, useRecords } from '../../lib/cache';
 import { useWording } from '../../lib/wording';
-import { EmptyState, Screen } from '../kit';
-import { NotLoaded } from './NotLoaded';
+import { EmptyState, Loaded, Screen } from '../kit';
 
 /** Finds the patient that the route's `id` names, or says why there is none. */
 export function RoutedPatient({ children }: { children: (patient: PatientRow) => ReactNode }): ReactNode {
@@ -15,16 +14,16 @@ export function RoutedPatient({ children }: { children: (patient: PatientRow) =>
   if (patient && !patient.archived) return children(patient);
   return (
     <Screen title={t('patients.sections.label')}>
-      {patients.status === 'ready' ? (
-        <EmptyState
-          icon="person-outline"
-          title={t('patients.missing.title')}
-          message={t('patients.missing.message')}
-          action={{ label: t('patients.missing.action'), onPress: () => router.dismissTo('/') }}
-        />
-      ) : (
-        <NotLoaded {...patients} />
-      )}
+      <Loaded query={patients}>
+        {() => (
+          <EmptyState
+            icon="person-outline"
+            title={t('patients.missing.title')}
+            message={t('patients.missing.message')}
+            action={{ label: t('patients.missing.action'), onPress: () => router.dismissTo('/') }}
+          />
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -13,6 +13,5 @@ interface AddReadingSheetProps {
 }
 
 export function AddReadingSheet({ metric = 'glucose', ...entry }: AddReadingSheetProps): ReactNode {
-  const [content] = useReadingEntry({ ...entry, start: { metric } });
-  return <Sheet {...content} />;
+  return <Sheet {...useReadingEntry({ ...entry, start: { metric } })} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Wording } from '../../core/languages/wording';
+import type { Patient } from '../../core/patients/schema';
 import { SECOND, type Instant } from '../../core/time/instants';
 import { recheckDueAt, statusOf } from '../../core/vitals/status';
 import { formatReading } from '../../core/vitals/wording';
@@ -8,7 +9,8 @@ import { useRecord } from '../../lib/cache';
 import { useNow } from '../../lib/clock';
 import { useFacility } from '../../lib/session';
 import { useWording } from '../../lib/wording';
-import { Banner, GroupTitle, Text } from '../kit';
+import { Banner, Button, GroupTitle, Sheet, Text } from '../kit';
+import { usePatientLine } from '../patients/usePatientLine';
 
 export const RECHECK_TICK = 15 * SECOND;
 
@@ -38,5 +40,20 @@ export function LowGlucoseStep({ patientId }: { patientId: string }): ReactNode 
       </View>
       <Banner icon="alarm-outline" title={recheckText(dueAt, now, wording)} message={t('vitals.low.stays')} />
     </View>
+  );
+}
+
+interface LowGlucoseSheetProps {
+  patient: Patient;
+  title: string;
+  doneLabel: string;
+  onClose: () => void;
+}
+
+export function LowGlucoseSheet({ patient, doneLabel, ...sheet }: LowGlucoseSheetProps): ReactNode {
+  return (
+    <Sheet {...sheet} subtitle={usePatientLine(patient)} footer={<Button label={doneLabel} onPress={sheet.onClose} />}>
+      <LowGlucoseStep patientId={patient.id} />
+    </Sheet>
   );
 }

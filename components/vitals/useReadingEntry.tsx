@@ -9,7 +9,7 @@ import { Button, showMessage, SubmitButton, type Sheet } from '../kit';
 import { usePatientLine } from '../patients/usePatientLine';
 import { LowGlucoseStep } from './LowGlucoseStep';
 import { ReadingFields } from './ReadingFields';
-import { useReadingForm, type ReadingDraft, type ReadingForm } from './useReadingForm';
+import { useReadingForm, type ReadingDraft } from './useReadingForm';
 
 export type SheetContent = ComponentProps<typeof Sheet>;
 
@@ -30,19 +30,19 @@ interface EntryOptions {
  * What a sheet shows to take a reading, and then the next step after a low. Both go into one sheet,
  * because iOS cannot present a second while the first is leaving.
  */
-export function useReadingEntry({ patient, start, onSaved, onClose }: EntryOptions): [SheetContent, ReadingForm] {
+export function useReadingEntry({ patient, start, onSaved, onClose }: EntryOptions): SheetContent {
   const wording = useWording();
   const { t } = wording;
   const frame = { subtitle: usePatientLine(patient), onClose };
   const [isLow, setIsLow] = useState(false);
-  const form = useReadingForm(patient, start, (reading) => {
+  const form = useReadingForm(patient.id, start, (reading) => {
     onSaved?.(reading);
     if (callsForLowStep(reading)) return setIsLow(true);
     showMessage(t('vitals.entry.saved', { reading: formatReading(reading, wording), name: patient.name }));
     onClose();
   });
 
-  const content: SheetContent = isLow
+  return isLow
     ? {
         ...frame,
         title: t('vitals.low.sheetTitle'),
@@ -57,5 +57,4 @@ export function useReadingEntry({ patient, start, onSaved, onClose }: EntryOptio
         children: <ReadingFields form={form} patient={patient} />,
         footer: <SubmitButton form={form} />,
       };
-  return [content, form];
 }

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import type { Wording } from '../../core/languages/wording';
-import type { Patient } from '../../core/patients/schema';
 import type { Instant } from '../../core/time/instants';
 import { readingInput, type Reading, type ReadingContext, type ReadingInput } from '../../core/vitals/schema';
 import { likelySlip, statusOf, type Status } from '../../core/vitals/status';
@@ -8,7 +7,7 @@ import { readTypedValues, type TypedValues } from '../../core/vitals/typed';
 import type { Metric } from '../../core/vitals/units';
 import { formatChange, formatReading } from '../../core/vitals/wording';
 import { newId } from '../../lib/api';
-import { useChart } from '../../lib/cache';
+import { chartNow, useRecord } from '../../lib/cache';
 import { now, useNow } from '../../lib/clock';
 import { save } from '../../lib/outbox';
 import { isRefusal } from '../../lib/problems';
@@ -38,30 +37,30 @@ export const BLANK_DRAFT: ReadingDraft = {
   note: '',
 };
 
-const bodyOf = (draft: ReadingDraft, patient: Patient, { facility }: Wording, time: Instant): ReadingInput => ({
+const bodyOf = (draft: ReadingDraft, patientId: string, { facility }: Wording, time: Instant): ReadingInput => ({
   ...readTypedValues(draft.metric, draft, facility),
   id: newId(),
-  patientId: patient.id,
+  patientId,
   context: draft.metric === 'glucose' ? draft.context : null,
   takenAt: draft.takenAt ?? time,
   note: draft.note,
 });
 
 export function useReadingForm(
-  patient: Patient,
+  patientId: string,
   start: Partial<ReadingDraft>,
   onSaved: (reading: Reading) => void,
 ): ReadingForm {
   const wording = useWording();
   const { t } = wording;
-  const history = useChart(patient.id).data.reading;
+  const patient = useRecord('patient', patientId);
   const time = useNow();
   const queried = useRef<string>(undefined);
 
   async function isMeant(body: ReadingInput): Promise<boolean> {
     const reading = readingInput.parse(body);
-    const last = likelySlip(reading, history);
-    const entry = `${patient.id} ${reading.value1}`;
+    const last = likelySlip(reading, chartNow(patientId).reading);
+    const entry = `${patientId} ${reading.value1}`;
     if (!last || queried.current === entry) return true;
     queried.current = entry;
     return confirm({
@@ -79,15 +78,20 @@ export function useReadingForm(
   const form = useForm<ReadingDraft>({
     initial: { ...BLANK_DRAFT, ...start },
     async onSubmit(draft) {
-      const body = bodyOf(draft, patient, wording, now());
+      const body = bodyOf(draft, patientId, wording, now());
       if (!(await isMeant(body))) return false;
       return onSaved(await save('addReading', { body }));
     },
   });
 
   function statusSoFar(): Status | null {
+    if (!patient) return null;
     try {
-      return statusOf(readingInput.parse(bodyOf(form.values, patient, wording, now())), patient.limits, history);
+      return statusOf(
+        readingInput.parse(bodyOf(form.values, patientId, wording, now())),
+        patient.limits,
+        chartNow(patientId).reading,
+      );
     } catch (error) {
       if (isRefusal(error)) return null;
       throw error;

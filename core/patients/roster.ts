@@ -1,5 +1,6 @@
 import { fold } from '../text/fold';
-import type { Patient } from './schema';
+import { recheckDueAt } from '../vitals/status';
+import type { Patient, PatientRow } from './schema';
 
 type Named = Pick<Patient, 'id' | 'name' | 'room'>;
 
@@ -32,6 +33,15 @@ export const byName = (a: Named, b: Named): number =>
 
 /** Room 2 comes before room 10. */
 export const byRoom = (a: Named, b: Named): number => compareKeys(keysOf(a).room, keysOf(b).room) || byName(a, b);
+
+/** A low that awaits its recheck comes first, then the most pressing step, then the most open alerts. */
+export function byAttention(steps: ReadonlyMap<string, { rank: number }>): (a: PatientRow, b: PatientRow) => number {
+  const awaitsRecheck = ({ away, latestGlucose, limits }: PatientRow): number =>
+    Number(!away && recheckDueAt(latestGlucose, limits) !== null);
+  const rank = ({ id }: PatientRow): number => steps.get(id)?.rank ?? -1;
+  return (a, b) =>
+    awaitsRecheck(b) - awaitsRecheck(a) || rank(b) - rank(a) || b.openAlerts - a.openAlerts || byRoom(a, b);
+}
 
 /** Those whose name or room holds every typed word, in any order, case or accent. */
 export function searchPatients<Row extends Named>(patients: readonly Row[], typed: string): Row[] {

@@ -1,0 +1,1 @@
+export { DeletedPatients as default } from '../../components/patients/DeletedPatients';

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { recheckDueAt } from '../../core/vitals/status';
+import { useRecords } from '../../lib/cache';
+import { now } from '../../lib/clock';
+import { scheduleOnly } from '../../lib/notifications';
+import { useStaff } from '../../lib/session';
+import { useWording } from '../../lib/wording';
+
+const PREFIX = 'recheck/';
+
+/** Follows the latest glucose, so a low from any source sets the reminder and any newer reading ends it. */
+export function RecheckReminders(): null {
+  const { t } = useWording();
+  const staffId = useStaff().id;
+  const { data: patients, status } = useRecords('patient');
+
+  useEffect(() => {
+    if (status !== 'ready') return;
+    const reminders = patients.flatMap(({ id, room, away, caretakerIds, latestGlucose, limits }) => {
+      const at = recheckDueAt(latestGlucose, limits);
+      const isMine = latestGlucose?.enteredBy === staffId || caretakerIds.includes(staffId);
+      if (!at || at <= now() || away || !isMine) return [];
+      const words = { title: t('vitals.low.reminderTitle'), body: t('common.room', { room }) };
+      return [{ ...words, id: `${PREFIX}${id}`, channel: 'alerts' as const, url: `/patients/${id}`, at }];
+    });
+    void scheduleOnly(PREFIX, reminders);
+  }, [patients, status, staffId, t]);
+
+  return null;
+}

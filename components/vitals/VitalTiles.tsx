@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Instant } from '../../core/time/instants';
+import type { Limits } from '../../core/vitals/limits';
+import type { Reading } from '../../core/vitals/schema';
+import { isStale, latestOf, statusOf, type Level } from '../../core/vitals/status';
+import { METRICS, shownUnit, type Metric } from '../../core/vitals/units';
+import { formatReadingValue, formatStatus } from '../../core/vitals/wording';
+import { useWording } from '../../lib/wording';
+import { Text } from '../kit';
+import { LEVEL_TONES } from './StatusTag';
+
+interface VitalTilesProps {
+  history: Reading[];
+  limits: Limits;
+  now: Instant;
+  value: Metric;
+  onChange: (metric: Metric) => void;
+}
+
+const UNREMARKABLE: Level[] = ['inRange', 'unjudged'];
+
+/** The three vitals at a glance. The chosen one is shown in full beneath. */
+export function VitalTiles({ history, limits, now, value, onChange }: VitalTilesProps): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+
+  /** The unit, or a word in its place when the value is old or out of range. */
+  function remarkOn(latest: Reading): { text: string; color: 'muted' | 'low' | 'high' } {
+    if (isStale(latest, now)) return { text: wording.age(latest.takenAt, now), color: 'muted' };
+    const status = statusOf(latest, limits, history);
+    const unit = shownUnit(latest.metric, wording.facility);
+    if (UNREMARKABLE.includes(status.level)) return { text: unit, color: 'muted' };
+    const word = formatStatus(status, latest.metric, wording);
+    return {
+      text: latest.beyondRange ? word : `${unit} · ${word}`,
+      color: LEVEL_TONES[status.level] === 'low' ? 'low' : 'high',
+    };
+  }
+
+  return (
+    <View role="tablist" aria-label={t('vitals.latest.label')} className="flex-row gap-2">
+      {METRICS.map((metric) => {
+        const latest = latestOf(history, metric);
+        const remark = latest && remarkOn(latest);
+        return (
+          <Pressable
+            key={metric}
+            role="tab"
+            aria-selected={metric === value}
+            onPress={() => onChange(metric)}
+            className={`min-h-touch shrink grow basis-auto rounded-field border-2 px-2.5 py-1.5 active:opacity-70 ${metric === value ? 'border-primary bg-card' : 'border-transparent bg-well'}`}
+          >
+            <Text size="caption" bold color={metric === value ? 'primary' : 'muted'}>
+              {t(`vitals.shortMetric.${metric}`)}
+            </Text>
+            <Text size="lead" bold color={latest && !isStale(latest, now) ? 'ink' : 'muted'}>
+              {latest ? formatReadingValue(latest, wording) : '–'}
+            </Text>
+            {remark && (
+              <Text size="caption" color={remark.color} bold={remark.color !== 'muted'}>
+                {remark.text}
+              </Text>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PatientRow } from '../../../core/patients/schema';
+import { latestOf } from '../../../core/vitals/status';
+import { formatReading } from '../../../core/vitals/wording';
+import { useChart } from '../../../lib/cache';
+import { useNow } from '../../../lib/clock';
+import { useWording } from '../../../lib/wording';
+import { Card, Tag, Text } from '../../kit';
+import { useLookAlikes, whereabouts } from '../../patients/usePatientLine';
+import type { ReadingForm } from '../useReadingForm';
+import { ValueFields } from '../ValueFields';
+
+/** Stays mounted from one patient to the next, which keeps the keypad open. */
+export function RoundEntry({ patient, form }: { patient: PatientRow; form: ReadingForm }): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const now = useNow();
+  const last = latestOf(useChart(patient.id).data.reading, form.values.metric);
+  return (
+    <Card>
+      <View aria-live="polite" className="gap-0.5">
+        <Text role="heading" aria-level={2} size="title">
+          {patient.name}
+        </Text>
+        <Text color="muted">{whereabouts(patient, true, wording)}</Text>
+        {useLookAlikes().has(patient.id) && <Tag tone="low" label={t('patients.similarName')} />}
+        {last && (
+          <Text size="caption" color="muted">
+            {t('vitals.round.last', { reading: formatReading(last, wording), age: wording.age(last.takenAt, now) })}
+          </Text>
+        )}
+      </View>
+      <ValueFields autoFocus form={form} limits={patient.limits} />
+    </Card>
+  );
+}
