@@ -11,7 +11,7 @@ import { isObstacle } from '../../lib/bluetooth/radio';
 import { useRecords } from '../../lib/cache';
 import { useNow } from '../../lib/clock';
 import { useWording } from '../../lib/wording';
-import { Button, EmptyState, List, Loaded, Screen, SearchField } from '../kit';
+import { Button, EmptyState, GroupTitle, List, Loaded, Screen, SearchField } from '../kit';
 import { DeviceCard, type PairedDevice } from './DeviceCard';
 import { BluetoothBanner } from './RadioNotices';
 import { SyncSheet } from './SyncSheet';
@@ -51,25 +51,34 @@ export function DevicesScreen(): ReactNode {
     searchPatients([patient], search).length > 0 ||
     fold(`${t(`devices.kinds.${device.kind}`)} ${device.name} ${device.hwId}`).includes(fold(search));
 
+  const addWearable = {
+    icon: 'add',
+    label: t('devices.addWearable'),
+    onPress: () => router.push('/devices/new-wearable'),
+  } as const;
   const header = (
     <View className="gap-3">
       {isObstacle(radioState) && <BluetoothBanner obstacle={radioState} />}
       {(paired.length >= SEARCH_FROM || search !== '') && (
         <SearchField label={t('devices.search')} value={search} onChange={setSearch} />
       )}
-      <Button
-        compact
-        variant="secondary"
-        icon="add"
-        label={t('devices.addWearable')}
-        onPress={() => router.push('/devices/new-wearable')}
-      />
+      {paired.length > 0 && (
+        <View className="-my-1 flex-row flex-wrap items-center justify-between pl-1">
+          <GroupTitle>{t('devices.pairedCount', { count: paired.length })}</GroupTitle>
+          <Button {...addWearable} compact variant="quiet" className="-mr-2" />
+        </View>
+      )}
     </View>
   );
   const empty = search ? (
     <EmptyState icon="search" title={t('devices.noMatch')} />
   ) : (
-    <EmptyState icon="bluetooth" title={t('devices.empty.title')} message={t('devices.empty.message')} />
+    <EmptyState
+      icon="bluetooth"
+      title={t('devices.empty.title')}
+      message={t('devices.empty.message')}
+      action={{ ...addWearable, variant: 'secondary' }}
+    />
   );
 
   return (

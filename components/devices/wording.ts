@@ -14,8 +14,9 @@ export const deviceName = (device: Device, { t }: Wording): string => device.nam
 export const nameAndRoom = (patient: Patient, wording: Wording): string =>
   `${patient.name} · ${whereabouts(patient, false, wording)}`;
 
-export const syncHeadline = ({ readings: count }: SyncSummary, { t }: Wording): string =>
-  count === 0 ? t('devices.summary.nothingNew') : t('devices.summary.readings', { count });
+/** After a restart only the server knows which of the readings are new. */
+export const syncHeadline = ({ readings: count, restarted }: SyncSummary, { t }: Wording): string =>
+  count === 0 ? t('devices.summary.nothingNew') : t(`devices.summary.${restarted ? 'reread' : 'readings'}`, { count });
 
 /** What a caretaker should know about a sync besides the number of its readings. */
 export function syncRemarks(summary: SyncSummary, { t }: Wording): string[] {

@@ -11,6 +11,7 @@ import { isRefusal } from '../problems';
 import { hwIdAt, useRadioMemory } from './chosenRadio';
 import { downloadMeter } from './download';
 import { planFor, storeSync } from './meters';
+import type { Progress } from './progress';
 import { hasProblem, RadioError, type Radio } from './radio';
 import type { SyncPlan } from './syncPlan';
 import { inBackground } from './turns';
@@ -53,9 +54,12 @@ export async function watchForMeters(
     const device = meterAt(advert);
     if (!device) return;
     let failed = false;
-    useAutoSyncs.setState({ [device.id]: 'syncing' });
+    // The first record is the checkpoint's own, so a visit that finds nothing new never shows.
+    const onProgress = (progress: Progress): void => {
+      if (progress.step === 'receiving' && progress.received > 1) useAutoSyncs.setState({ [device.id]: 'syncing' });
+    };
     try {
-      const download = await downloadMeter(radio, advert, { expected: device, now, signal, onProgress() {} });
+      const download = await downloadMeter(radio, advert, { expected: device, now, signal, onProgress });
       // Whoever signed out must leave nothing in the next person's outbox. The records stay on the meter.
       if (stop.aborted) return;
       const plan = planFor(device, download);

@@ -7,6 +7,8 @@ export const devices = {
     message: 'Pair a glucometer and its readings arrive by themselves. A wearable reports falls and calls.',
   },
   pair: 'Pair glucometer',
+  pairedCount_one: '{{count}} device',
+  pairedCount_other: '{{count}} devices',
   addWearable: 'Add wearable',
   syncNow: 'Sync now',
   syncNowFor: 'Sync now: {{name}}',
@@ -101,6 +103,8 @@ export const devices = {
   summary: {
     readings_one: '{{count}} new reading',
     readings_other: '{{count}} new readings',
+    reread_one: '{{count}} reading checked',
+    reread_other: '{{count}} readings checked',
     nothingNew: 'No new readings',
     timeUncertain_one: '{{count}} reading has an uncertain time',
     timeUncertain_other: '{{count}} readings have an uncertain time',

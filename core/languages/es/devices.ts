@@ -9,6 +9,8 @@ export const devices: typeof english = {
     message: 'Vincule un glucómetro y sus lecturas llegarán solas. Un sensor personal avisa de caídas y llamadas.',
   },
   pair: 'Vincular glucómetro',
+  pairedCount_one: '{{count}} equipo',
+  pairedCount_other: '{{count}} equipos',
   addWearable: 'Añadir sensor',
   syncNow: 'Sincronizar',
   syncNowFor: 'Sincronizar: {{name}}',
@@ -108,6 +110,8 @@ export const devices: typeof english = {
   summary: {
     readings_one: '{{count}} lectura nueva',
     readings_other: '{{count}} lecturas nuevas',
+    reread_one: '{{count}} lectura revisada',
+    reread_other: '{{count}} lecturas revisadas',
     nothingNew: 'No hay lecturas nuevas',
     timeUncertain_one: '{{count}} lectura tiene una hora dudosa',
     timeUncertain_other: '{{count}} lecturas tienen una hora dudosa',
