@@ -1,4 +1,64 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { intakeOf, plannedMeals, servingsOn, type Serving } from '../../core/diet/meals';
+import { CHART_CARE_DAYS } from '../../core/patients/chart';
 import type { Patient } from '../../core/patients/schema';
+import { addDays, type CalendarDate } from '../../core/time/zones';
+import { useChart, useRecords, useRecordsOf } from '../../lib/cache';
+import { useNow } from '../../lib/clock';
+import { useToday } from '../../lib/today';
+import { useWording } from '../../lib/wording';
+import { IconButton, Loaded, ScrollBody, Text } from '../kit';
+import { AssignedPlans } from './AssignedPlans';
+import { IntakeChart } from './IntakeChart';
+import { ServingCard } from './ServingCard';
 
-export const DietTab = (_props: { patient: Patient }): ReactNode => null;
+const CHARTED_DAYS = 7;
+/** The chart holds whole days of meal records only this far back. */
+const EARLIEST_DAY = 1 - CHART_CARE_DAYS;
+
+export function DietTab({ patient }: { patient: Patient }): ReactNode {
+  const { t, day } = useWording();
+  const [now, today] = [useNow(), useToday()];
+  const [daysAhead, setDaysAhead] = useState(0);
+  const plans = useRecords('dietPlan');
+  const assignments = useRecordsOf('dietAssignment', patient.id);
+  const chart = useChart(patient.id);
+
+  const date = addDays(today, daysAhead);
+  const servings = (on: CalendarDate): Serving[] =>
+    servingsOn(on, plannedMeals(assignments.data, plans.data, on), chart.data.mealRecord);
+  const week = Array.from({ length: CHARTED_DAYS }, (_, index) => addDays(today, index + 1 - CHARTED_DAYS));
+
+  return (
+    <Loaded<unknown> query={[plans, assignments].find(({ status }) => status !== 'ready') ?? chart}>
+      {() => (
+        <ScrollBody>
+          <View className="flex-row items-center gap-2">
+            <IconButton
+              icon="chevron-back"
+              label={t('diet.previousDay')}
+              disabled={daysAhead === EARLIEST_DAY}
+              onPress={() => setDaysAhead(daysAhead - 1)}
+            />
+            <Text size="lead" bold aria-live="polite" className="flex-1 text-center">
+              {day(date, now)}
+            </Text>
+            <IconButton icon="chevron-forward" label={t('diet.nextDay')} onPress={() => setDaysAhead(daysAhead + 1)} />
+          </View>
+          {servings(date).map((serving) => (
+            <ServingCard
+              key={serving.slot}
+              patientId={patient.id}
+              date={date}
+              serving={serving}
+              recordable={daysAhead <= 0}
+            />
+          ))}
+          <IntakeChart days={week.map((on) => ({ date: on, ...intakeOf(servings(on)) }))} />
+          <AssignedPlans patient={patient} plans={plans.data} assignments={assignments.data} />
+        </ScrollBody>
+      )}
+    </Loaded>
+  );
+}

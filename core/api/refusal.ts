@@ -73,10 +73,10 @@ const FORMAT_CODES: Record<string, RefusalCode> = {
 
 export const problemsOf = (error: z.ZodError): Problem[] => error.issues.map(problemOf);
 
-/** Parses, or throws the first problem as a `Refusal`. */
-export function accept<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+/** Parses, or throws the first problem as a `Refusal`. `field` names an input that is a single value. */
+export function accept<Schema extends z.ZodType>(schema: Schema, input: unknown, field?: string): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const [problem] = problemsOf(result.error);
-  throw new Refusal(problem?.code ?? 'invalid', problem);
+  throw new Refusal(problem?.code ?? 'invalid', { ...problem, field: field ?? problem?.field });
 }

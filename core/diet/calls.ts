@@ -6,7 +6,7 @@ import { dateIn } from '../time/zones';
 import { EATEN_PERCENTAGES, PLAN_PERIODS, SLOTS, type DietPlan, type PlannedMeal } from './schema';
 
 const MAX_CARBS_G = 500;
-const carbsG = z.number().min(0).max(MAX_CARBS_G).refine(Number.isInteger, reporting('whole_grams'));
+export const carbsG = z.number().min(0).max(MAX_CARBS_G).refine(Number.isInteger, reporting('whole_grams'));
 
 const meals = z
   .array(z.object({ day: z.int().min(0).max(6), slot: z.enum(SLOTS), items: field.note, carbsG }))

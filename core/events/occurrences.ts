@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { before, compareInstants, DAY, elapsed, type Instant, type Period } from '../time/instants';
-import { addDays, dateIn, datesIn, instantAt, timeIn, weekdayOf, type CalendarDate } from '../time/zones';
+import { addDays, dateIn, datesIn, instantAt, periodOfDays, timeIn, weekdayOf, type CalendarDate } from '../time/zones';
 import type { CareEvent } from './schema';
 
 export interface Occurrence {
@@ -41,4 +41,20 @@ export const occurrencesIn = (events: readonly CareEvent[], period: Period, time
   events
     .flatMap((event) => candidates(event, period, timeZone))
     .filter(({ start, end }) => start < period.to && (end > period.from || start >= period.from))
+    .sort((a, b) => compareInstants(a.start, b.start));
+
+const DAYS_TO_NEXT = { none: 1, daily: 1, weekly: 7, yearly: 366 };
+
+/** The next occurrence of each event, counting the whole of today, earliest first. */
+export const upcomingOccurrences = (
+  events: readonly CareEvent[],
+  today: CalendarDate,
+  timeZone: string,
+): Occurrence[] =>
+  events
+    .flatMap((event) => {
+      const first = dateIn(event.start, timeZone);
+      const period = periodOfDays(first > today ? first : today, DAYS_TO_NEXT[event.repeat], timeZone);
+      return occurrencesIn([event], period, timeZone).slice(0, 1);
+    })
     .sort((a, b) => compareInstants(a.start, b.start));

@@ -18,6 +18,8 @@ export interface Wording {
   time: (instant: Instant) => string;
   /** "6 Jan 2027", or by one of `common.dateFormats`. */
   date: (date: CalendarDate, format?: 'full' | 'weekdayAndDate' | 'dayAndMonth' | 'weekday' | 'spelledOut') => string;
+  /** "Mon" or "Monday"; 0 is Sunday. */
+  weekday: (day: number, length?: 'short' | 'long') => string;
   /** "Today", "Yesterday", "Tomorrow", "Wed 6 Jan", or with the year when it is another. */
   day: (date: CalendarDate, now: Instant) => string;
   /** "Today, 08:30"; without `now`, "6 Jan 2027, 08:30". */
@@ -51,6 +53,12 @@ export function wordingFor(language: Language, facility: FacilityConventions): W
     time,
     date,
     day,
+    weekday: (index, length) =>
+      dayjs
+        .utc(0)
+        .day(index)
+        .locale(language)
+        .format(length === 'long' ? 'dddd' : 'ddd'),
     number: (value, decimals) =>
       (decimals === undefined ? `${value}` : value.toFixed(decimals)).replace('.', decimalMark),
     moment(instant, now) {

@@ -84,6 +84,8 @@ export function instantAt(date: CalendarDate, time: WallTime, timeZone: string):
 export const addDays = (date: CalendarDate, days: number): CalendarDate =>
   toInstant(Date.parse(date) + days * DAY).slice(0, 10);
 
+export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0] as const;
+
 /** 0 is Sunday. */
 export const weekdayOf = (date: CalendarDate): number => new Date(date).getUTCDay();
 

@@ -65,6 +65,7 @@ describe.runIf(process.env.DATABASE_URL)('two processes on one PostgreSQL databa
     }
     const listeners = [await admin.listen(), await elsewhere.listen()];
     await query(`update alert set "escalatesAt" = '${now()}' where urgent = 1`);
+    await query(`update "doseWatch" set "checkAt" = '${now()}'`);
     const missed = async () => (await admin.alerts()).filter(({ kind }) => kind === 'missed_dose').length;
     const escalations = () => listeners.map(({ events }) => events.filter(({ data }) => data?.urgent).length);
     await eventually(async () => (await missed()) >= 10 && escalations().every((count) => count >= 10));

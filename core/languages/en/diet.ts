@@ -17,7 +17,7 @@ export const diet = {
     '100': 'All',
   },
   eatenShort: {
-    '0': '0',
+    '0': 'None',
     '25': '¼',
     '50': '½',
     '75': '¾',
@@ -78,7 +78,7 @@ export const diet = {
   nothingPlanned: 'Nothing planned',
   howMuch: '{{slot}}: how much was eaten',
   notRecorded: 'How much was eaten?',
-  recorded: 'Ate: {{portion}} · {{name}}',
+  recorded: 'Eaten: {{portion}}',
   intake: {
     title: 'Planned and eaten',
     subtitle: 'Carbohydrates in grams, last 7 days',

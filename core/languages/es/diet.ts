@@ -19,7 +19,7 @@ export const diet: typeof english = {
     '100': 'Todo',
   },
   eatenShort: {
-    '0': '0',
+    '0': 'Nada',
     '25': '¼',
     '50': '½',
     '75': '¾',
@@ -37,7 +37,7 @@ export const diet: typeof english = {
   carbsOf: '{{slot}}: hidratos de carbono',
   itemsPlaceholder: 'Qué se sirve',
   grams: 'g',
-  carbUnit: 'g de hidratos',
+  carbUnit: 'g HC',
   carbs: '{{grams}} g de hidratos',
   carbsADay: '{{grams}} g de hidratos al día',
   dayTotal: 'Total del día',
@@ -81,7 +81,7 @@ export const diet: typeof english = {
   nothingPlanned: 'Nada previsto',
   howMuch: '{{slot}}: cuánto comió',
   notRecorded: '¿Cuánto comió?',
-  recorded: 'Comió: {{portion}} · {{name}}',
+  recorded: 'Comió: {{portion}}',
   intake: {
     title: 'Previsto y comido',
     subtitle: 'Hidratos de carbono en gramos, últimos 7 días',
