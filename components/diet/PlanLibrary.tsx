@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { totalCarbs } from '../../core/diet/meals';
 import type { DietPlan } from '../../core/diet/schema';
-import { byName } from '../../core/patients/roster';
 import { useRecords } from '../../lib/cache';
 import { useWording } from '../../lib/wording';
 import { AddButton, Button, Card, EmptyState, List, Loaded, Screen, Tag, Text } from '../kit';
@@ -66,7 +65,7 @@ export function PlanLibrary(): ReactNode {
       <Loaded query={library}>
         {(plans) => (
           <List
-            data={[...plans].sort(byName)}
+            data={[...plans].sort((a, b) => a.name.localeCompare(b.name))}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <PlanCard plan={item} onAssign={() => setAssigning(item)} />}
             ListEmptyComponent={
