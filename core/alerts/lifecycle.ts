@@ -1,7 +1,7 @@
 import { Refusal } from '../api/refusal';
 import { wordingFor, type FacilityConventions } from '../languages/wording';
 import type { Patient } from '../patients/schema';
-import type { Instant } from '../time/instants';
+import { compareInstants, type Instant } from '../time/instants';
 import type { Alert, AlertDraft, AlertStatus } from './schema';
 import { describeAlert } from './wording';
 
@@ -63,3 +63,8 @@ export function handle(alert: Alert, { status, note }: Step, by: string, takenAt
     ...(status === 'resolved' && { resolvedAt: at, note }),
   };
 }
+
+export const byNewest = (a: Alert, b: Alert): number => compareInstants(b.createdAt + b.id, a.createdAt + a.id);
+
+export const withStatus = (alerts: readonly Alert[], status: AlertStatus): Alert[] =>
+  alerts.filter((alert) => alert.status === status).sort(byNewest);

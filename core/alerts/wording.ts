@@ -26,7 +26,7 @@ export function factsOf({ facts }: Told, wording: Wording, now?: Instant): strin
     case 'reading': {
       const value = formatReading(facts.reading, wording);
       if (facts.change === undefined) return value;
-      return t('alerts.facts.change', { value, change: formatChange(facts.change, 'weight', wording) });
+      return `${value}, ${t('alerts.facts.inAWeek', { change: formatChange(facts.change, 'weight', wording) })}`;
     }
     case 'backlog': {
       const [from, to] = [facts.from, facts.to].map((time) => date(dateIn(time, facility.timeZone)));
@@ -55,3 +55,13 @@ export const describeAlert = (alert: Told, wording: Wording): string =>
 /** "Fall · Room 12". */
 export const kindAndRoom = (alert: Pick<Alert, 'kind' | 'room'>, wording: Wording): string =>
   `${kindOf(alert, wording)} · ${wording.t('common.room', { room: alert.room })}`;
+
+/** All that a lock screen shows of an alert. */
+export function headlineOf(alert: Pick<Alert, 'kind' | 'room' | 'urgent'>, wording: Wording): string {
+  const words = kindAndRoom(alert, wording);
+  return alert.urgent ? wording.t('alerts.notifications.urgent', { alert: words }) : words;
+}
+
+/** How it was resolved: a person's note, or the product's reason in the reader's language. */
+export const noteOf = ({ note, resolution }: Pick<Alert, 'note' | 'resolution'>, { t }: Wording): string | null =>
+  resolution ? t(`alerts.resolution.${resolution}`) : note;

@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { elapsed, SECOND, type Instant } from '../../core/time/instants';
@@ -70,4 +71,10 @@ export async function checkNotificationPermission({ ask = false } = {}): Promise
   const permission = await tray.permission(ask);
   useNotificationPermission.setState(permission, true);
   return permission;
+}
+
+/** Asks, or opens the app's settings once the phone no longer lets it ask. */
+export async function allowNotifications(): Promise<void> {
+  if (useNotificationPermission.getState() === 'denied') await openSettings();
+  else await checkNotificationPermission({ ask: true });
 }

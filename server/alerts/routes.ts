@@ -1,9 +1,8 @@
-import { handle, isRoomOnly } from '../../core/alerts/lifecycle';
+import { byNewest, handle, isRoomOnly } from '../../core/alerts/lifecycle';
 import { address } from '../../core/alerts/recipients';
 import type { Alert, AlertStatus } from '../../core/alerts/schema';
 import { calls } from '../../core/api/calls';
 import { Refusal } from '../../core/api/refusal';
-import { compareInstants } from '../../core/time/instants';
 import { actorIdOf } from '../access/actors';
 import { insertRows } from '../database/queries';
 import { newestFirst } from '../http/paging';
@@ -28,7 +27,7 @@ export const alertRoutes: Route[] = [
     if (status) return pages.pageOf(await having(status === 'unresolved' ? UNRESOLVED : [status]));
     const both = [...(await having(UNRESOLVED)), ...(await having(['resolved']))];
     const alerts = [...new Map(both.map((alert) => [alert.id, alert])).values()];
-    return pages.pageOf(alerts.sort((a, b) => compareInstants(b.createdAt + b.id, a.createdAt + a.id)));
+    return pages.pageOf(alerts.sort(byNewest));
   }),
 
   onRequest(calls.getAlert, async ({ gate, subject }) => (await gate.view('alert', subject)) as Alert),

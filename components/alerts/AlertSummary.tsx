@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Alert } from '../../core/alerts/schema';
+import { factsOf, kindOf } from '../../core/alerts/wording';
+import type { Wording } from '../../core/languages/wording';
+import type { Patient } from '../../core/patients/schema';
+import type { Instant } from '../../core/time/instants';
+import type { Limits } from '../../core/vitals/limits';
+import type { Metric } from '../../core/vitals/units';
+import { formatChange, formatQuantity, formatValue } from '../../core/vitals/wording';
+import { useNow } from '../../lib/clock';
+import { useWording } from '../../lib/wording';
+import { Card, Text } from '../kit';
+import { WaitingMark } from '../offline/WaitingMark';
+import { AlertFigure, AlertTag } from './AlertParts';
+
+function limitsLine(metric: Metric, { glucose, systolic, diastolic, weight }: Limits, wording: Wording): string {
+  const [low, high] = {
+    glucose: [formatValue(glucose.low, 'glucose', wording), formatQuantity(glucose.high, 'glucose', wording)],
+    bp: [`${systolic.low}/${diastolic.low}`, `${systolic.high}/${diastolic.high}`],
+    weight: [formatChange(weight.low, 'weight', wording), formatChange(weight.high, 'weight', wording)],
+  }[metric];
+  return wording.t('alerts.facts.limits', { low, high });
+}
+
+function linesOf(alert: Alert, limits: Limits | undefined, now: Instant, wording: Wording): (string | undefined)[] {
+  const { t, moment } = wording;
+  const { facts, createdAt } = alert;
+  if (facts?.about === 'fall')
+    return [t('alerts.facts.happened', { moment: moment(facts.at, now) }), factsOf(alert, wording), facts.note];
+  if (facts?.about !== 'reading') return [moment(createdAt, now)];
+  const { reading, change, timeUncertain } = facts;
+  return [
+    change === undefined ? undefined : t('alerts.facts.inAWeek', { change: formatChange(change, 'weight', wording) }),
+    timeUncertain
+      ? t('alerts.facts.takenUncertain')
+      : t('alerts.facts.taken', { moment: moment(reading.takenAt, now) }),
+    limits && limitsLine(reading.metric, limits, wording),
+  ];
+}
+
+export function AlertSummary({ alert, patient }: { alert: Alert; patient?: Patient }): ReactNode {
+  const wording = useWording();
+  const now = useNow();
+  const { facts, status } = alert;
+  const isBare = !facts || facts.about === 'fall';
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <AlertTag alert={alert} />
+        <Text size="caption" color="muted" bold>
+          {wording.t(`alerts.state.${status}`)}
+        </Text>
+      </View>
+      {facts?.about === 'reading' ? (
+        <AlertFigure reading={facts.reading} size="hero" />
+      ) : (
+        <Text size={isBare ? 'figure' : 'lead'} bold>
+          {isBare ? kindOf(alert, wording) : factsOf(alert, wording, now)}
+        </Text>
+      )}
+      <View className="gap-0.5">
+        {linesOf(alert, patient?.limits, now, wording).map((line, index) =>
+          line ? (
+            <Text key={index} color="muted">
+              {line}
+            </Text>
+          ) : null,
+        )}
+      </View>
+      <WaitingMark id={alert.id} />
+    </Card>
+  );
+}
