@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Patient } from '../../core/patients/schema';
 import type { Reading } from '../../core/vitals/schema';
+import type { TypedValues } from '../../core/vitals/typed';
 import type { Metric } from '../../core/vitals/units';
 import { formatValue } from '../../core/vitals/wording';
 import { useTheme } from '../../lib/theme';
@@ -22,20 +23,22 @@ export function ReadingFields({ form, patient }: { form: ReadingForm; patient: P
   const { metric, note } = form.values;
   const [noting, setNoting] = useState(false);
 
-  function fill(value1: string, value2: string): void {
-    form.set('value1', value1);
-    form.set('value2', value2);
+  function fill(measured: TypedValues | null): void {
+    form.set('value1', measured?.value1 ?? '');
+    form.set('value2', measured?.value2 ?? '');
+    form.set('measured', measured);
   }
 
   function chooseMetric(next: Metric): void {
     if (next === metric) return;
     // Digits typed for one vital would be a wrong reading of another.
-    fill('', '');
+    fill(null);
     form.set('metric', next);
   }
 
   function takeMeasured({ value1, value2 }: Pick<Reading, 'value1' | 'value2'>): void {
-    fill(formatValue(value1, metric, wording), value2 === null ? '' : formatValue(value2, metric, wording));
+    const shown = (value: number | null): string => (value === null ? '' : formatValue(value, metric, wording));
+    fill({ value1: shown(value1), value2: shown(value2) });
   }
 
   return (

@@ -20,6 +20,8 @@ export interface ReadingDraft extends TypedValues {
   /** Null stands for the moment of saving, so that a form left open does not backdate the reading. */
   takenAt: Instant | null;
   note: string;
+  /** What a cuff or a scale filled in. The reading is the instrument's for as long as nobody retypes it. */
+  measured: TypedValues | null;
 }
 
 export interface ReadingForm extends Form<ReadingDraft> {
@@ -35,6 +37,7 @@ export const BLANK_DRAFT: ReadingDraft = {
   context: 'random',
   takenAt: null,
   note: '',
+  measured: null,
 };
 
 const bodyOf = (draft: ReadingDraft, patientId: string, { facility }: Wording, time: Instant): ReadingInput => ({
@@ -44,6 +47,7 @@ const bodyOf = (draft: ReadingDraft, patientId: string, { facility }: Wording, t
   context: draft.metric === 'glucose' ? draft.context : null,
   takenAt: draft.takenAt ?? time,
   note: draft.note,
+  source: draft.measured?.value1 === draft.value1 && draft.measured.value2 === draft.value2 ? 'device' : 'manual',
 });
 
 export function useReadingForm(

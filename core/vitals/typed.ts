@@ -47,11 +47,12 @@ export function readTypedValues(metric: Metric, typed: TypedValues, units: UnitC
 /** The weight limits are typed as the size of a loss and of a gain, since a phone's keypad has no minus. */
 export type TypedLimits = Record<Measure, Record<Direction, string>>;
 
-function readTypedLimit(typed: string, measure: Measure, end: Direction, unit: Unit): number {
+function readTypedLimit(typed: string, current: number, measure: Measure, end: Direction, unit: Unit): number {
   const field = `limits.${measure}.${end}`;
   const value = readInUnit(typed, field, unit);
   const isLoss = measure === 'weight' && end === 'low';
   const size = isLoss ? Math.abs(value) : value;
+  if (size === fromStored(Math.abs(current), unit)) return current;
   const allowed = measure === 'weight' ? { low: 0, high: LARGEST_WEIGHT_CHANGE } : MEASURABLE[measure];
   const { min, max } = shownBounds(allowed, unit);
   if (size < min || size > max) throw new Refusal('out_of_range', { field, values: { min, max, unit } });
@@ -64,11 +65,8 @@ export function readTypedLimits(typed: TypedLimits, current: Limits, units: Unit
   const changed: Partial<Limits> = {};
   for (const measure of MEASURES) {
     const unit = shownUnit(metricOfMeasure(measure), units);
-    const read = (end: Direction): number => {
-      const limit = readTypedLimit(typed[measure][end], measure, end, unit);
-      const kept = current[measure][end];
-      return fromStored(Math.abs(limit), unit) === fromStored(Math.abs(kept), unit) ? kept : limit;
-    };
+    const read = (end: Direction): number =>
+      readTypedLimit(typed[measure][end], current[measure][end], measure, end, unit);
     const [low, high] = [read('low'), read('high')];
     if (low >= high) throw new Refusal('low_not_below_high', { field: `limits.${measure}.low` });
     if (low !== current[measure].low || high !== current[measure].high) changed[measure] = { low, high };

@@ -62,7 +62,7 @@ export const vitals = {
   },
   low: {
     title: 'Low glucose: {{reading}}',
-    sheetTitle: 'Saved. Treat the low now',
+    sheetTitle: 'Low reading saved',
     protocol: 'Your facility’s protocol',
     noProtocol:
       'Follow the patient’s care plan for a low, and tell the nurse in charge. An admin can add the facility’s protocol in Settings.',

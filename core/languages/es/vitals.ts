@@ -64,7 +64,7 @@ export const vitals: typeof english = {
   },
   low: {
     title: 'Glucosa baja: {{reading}}',
-    sheetTitle: 'Guardada. Trate la bajada ahora',
+    sheetTitle: 'Lectura baja guardada',
     protocol: 'Protocolo de su centro',
     noProtocol:
       'Siga el plan de cuidados del paciente para una bajada y avise al responsable de enfermería. Un administrador puede añadir el protocolo del centro en Ajustes.',
