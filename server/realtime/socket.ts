@@ -18,24 +18,29 @@ export function serveSocket(socket: WebSocket, hub: Hub, services: Services): vo
   let token: string | undefined;
   let connection: Connection | undefined;
   let answered = true;
+  let spoke = false;
   let busy = false;
+  const send = (type: 'ready' | 'pong'): void =>
+    socket.send(JSON.stringify({ type, now: services.now() } satisfies RealtimeMessage));
 
   const deadline = setTimeout(() => socket.close(TRY_AGAIN_LATER), GREETING_TIMEOUT);
   const liveness = setInterval(() => {
     if (!answered) return socket.terminate();
     answered = false;
     socket.ping();
+    // Android stops a pocketed phone's timers, and only a message wakes the app to send its heartbeat.
+    if (connection && !spoke) send('pong');
+    spoke = false;
   }, LIVENESS_INTERVAL);
 
   async function receive(text: string): Promise<void> {
     token ??= greeting.parse(JSON.parse(text)).token;
     const viewer = await admit('staffOrStation', token, services);
     if (socket.readyState !== socket.OPEN) return;
-    const reply: RealtimeMessage = { type: connection ? 'pong' : 'ready', now: services.now() };
+    send(connection ? 'pong' : 'ready');
     if (connection) connection.viewer = viewer;
     else hub.join((connection = { socket, viewer }));
     clearTimeout(deadline);
-    socket.send(JSON.stringify(reply));
   }
 
   socket.on('pong', () => (answered = true));
@@ -44,6 +49,7 @@ export function serveSocket(socket: WebSocket, hub: Hub, services: Services): vo
     clearInterval(liveness);
   });
   socket.on('message', async (message) => {
+    spoke = true;
     if (busy) return;
     busy = true;
     try {
