@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { SEVERITIES, type Allergy, type Severity } from '../../core/allergies/schema';
+import { SEVERITIES, type Allergy } from '../../core/allergies/schema';
 import type { Patient } from '../../core/patients/schema';
 import { newId } from '../../lib/api';
 import { save } from '../../lib/outbox';
@@ -21,13 +21,10 @@ export function AllergySheet({ patient, allergy, onClose }: AllergySheetProps): 
   const [removing, setRemoving] = useState(false);
   const form = useForm({
     // No severity is chosen for the caretaker: a guessed one would be read as fact.
-    initial: { allergen: allergy?.allergen ?? '', reaction: allergy?.reaction ?? '', severity: allergy?.severity },
-    async onSubmit({ severity, ...texts }, changed) {
+    initial: { allergen: allergy?.allergen ?? '', reaction: allergy?.reaction ?? '', severity: allergy?.severity ?? '' },
+    async onSubmit(values, changed) {
       if (allergy) await save('editAllergy', { id: allergy.id, body: changed });
-      else {
-        const body = { ...texts, severity: severity as Severity, id: newId(), patientId: patient.id };
-        await save('addAllergy', { body });
-      }
+      else await save('addAllergy', { body: { ...values, id: newId(), patientId: patient.id } });
       showMessage(t('allergies.saved'));
       onClose();
     },
@@ -56,7 +53,6 @@ export function AllergySheet({ patient, allergy, onClose }: AllergySheetProps): 
         label={t('allergies.severityLabel')}
         options={SEVERITIES.map((value) => ({ value, label: t(`allergies.severity.${value}`) }))}
         {...form.field('severity')}
-        value={form.values.severity ?? null}
       />
       {allergy && (
         <Button

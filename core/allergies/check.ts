@@ -49,7 +49,10 @@ function linksToClass(allergens: string[], classId: string): { links: Link[]; in
   );
   const found = gravestFirst(byMember.filter((link) => link !== undefined));
   if (found.length < byMember.length) return { links: [], inDoubt: found.length > 0 };
-  return { links: found.slice(-1).map((link) => ({ ...link, ingredient: classId })), inDoubt: false };
+  return {
+    links: found.slice(-1).map((link) => ({ ...link, why: 'anyOfClass', ingredient: classId })),
+    inDoubt: false,
+  };
 }
 
 function mayMeanAConflict(allergens: string[], { ingredients }: Resolution): boolean {

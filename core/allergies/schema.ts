@@ -22,7 +22,11 @@ export interface Allergy {
   removalReason: string | null;
 }
 
-const details = z.object({ allergen: field.name, reaction: field.noteOrBlank, severity: z.enum(SEVERITIES) });
+const details = z.object({
+  allergen: field.name,
+  reaction: field.noteOrBlank,
+  severity: field.name.pipe(z.enum(SEVERITIES)),
+});
 
 export const allergyInput = details.extend({
   id: field.id,

@@ -65,7 +65,7 @@ export function correct(word: string): Reading {
   const completions = candidates.filter((known) => known.startsWith(sound) && isGeneric(known));
   const isLong = word.length >= SHORTEST_SURE;
   if (near.length > 0)
-    return { sounds: near, sure: isLong && near.some(isGeneric) && agree([...near, ...completions]) };
-  if (agree(completions)) return { sounds: completions, sure: isLong };
+    return { sounds: near, sure: isLong && near.some(isGeneric) && agree([...within(2), ...completions]) };
+  if (agree(completions)) return { sounds: completions, sure: isLong && agree([...within(2), ...completions]) };
   return sound.length >= SHORTEST_WITH_TWO_TYPOS ? { sounds: within(2), sure: false } : UNKNOWN;
 }

@@ -27,17 +27,17 @@ const medicines = lazily(() => new Set(INGREDIENTS.map(({ name }) => name)));
 const isMedicine = ({ ingredients }: Entry): boolean =>
   ingredients.length > 0 && ingredients.every((name) => medicines().has(name));
 
-/** Ingredients under their own names come first, then brands, other names and combinations. */
+/** Ingredients under their own names come first, then brands, then other names. */
+const tierOf = ({ spelling, ingredients, isBrand }: Term): number =>
+  spelling === ingredients[0] ? 0 : isBrand ? 1 : 2;
+
 const searchable = lazily(() => {
   const names = allTerms()
-    .map(({ phrase, term }) => ({ phrase, entry: entryOf(term), isOwnName: term.spelling === term.ingredients[0] }))
-    .filter(({ entry }) => isMedicine(entry));
+    .map(({ phrase, term }) => ({ phrase, entry: entryOf(term), tier: tierOf(term) }))
+    .filter(({ entry }) => isMedicine(entry))
+    .sort((a, b) => a.tier - b.tier);
   const combinations = PRODUCTS.map(({ ingredients }) => generic(ingredients)).filter(isMedicine);
-  return [
-    ...names.filter(({ isOwnName }) => isOwnName),
-    ...names.filter(({ isOwnName }) => !isOwnName),
-    ...combinations.map((entry) => ({ phrase: phraseOf(entry.name), entry })),
-  ];
+  return [...names, ...combinations.map((entry) => ({ phrase: phraseOf(entry.name), entry }))];
 });
 
 /** Candidates that start with what was typed, then those with a later word that does, then those one typo away. */
@@ -85,8 +85,11 @@ export function searchDrugs(query: string, language: Language): Drug[] {
   const completions = completionsOf(phrase, searchable());
   const begun = completions.filter((completion) => completion.phrase.startsWith(phrase)).map(({ entry }) => entry);
   const others = completions.map(({ entry }) => entry);
-  const isExact = resolution.complete && !resolution.corrected && resolution.ingredients.length > 0;
-  const entries = isExact ? [...named, ...others] : [...begun, ...named, ...others];
+  // "Iron" names a class: its members that go by that name lead, in the catalogue's order.
+  const namedSo = named.filter(({ name }) => begun.some((entry) => entry.name === name));
+  const isExact = resolution.complete && !resolution.corrected;
+  const leading = !isExact ? begun : resolution.ingredients.length > 0 ? named : [...namedSo, ...begun];
+  const entries = [...leading, ...named, ...others];
 
   const byName = new Map(entries.map((entry) => [entry.name, entry]));
   return [...byName.values()].slice(0, MAX_RESULTS).map((entry) => describe(entry, language));

@@ -9,9 +9,17 @@ export interface Word {
 
 const WORD_WITH_GAP = /([^\p{L}\d]*)(\d+(?:\.\d+)?|\p{L}+|$)/gu;
 
+const DOTTED_ABBREVIATION = /\b[a-z](?:\.[a-z]\b)+/g;
+
+/** "A.S.A." is one word, and "#3" reads as "no 3". */
+const spelledOut = (text: string): string =>
+  fold(text)
+    .replace(DOTTED_ABBREVIATION, (letters) => letters.replaceAll('.', ''))
+    .replaceAll('#', ' no ');
+
 export function wordsOf(text: string): Word[] {
   const words: Word[] = [];
-  for (const [, gap = '', word] of fold(text).replaceAll('#', ' no ').matchAll(WORD_WITH_GAP)) {
+  for (const [, gap = '', word] of spelledOut(text).matchAll(WORD_WITH_GAP)) {
     if (word) words.push({ text: word, after: /[,;]/.test(gap) ? 'comma' : /[-/+&(]/.test(gap) ? 'link' : 'space' });
   }
   return words;

@@ -4,6 +4,7 @@ export const allergies = {
     sameIngredient: 'This medicine contains {{ingredient}}.',
     sameName: 'The allergy and this medicine both name “{{ingredient}}”.',
     classMember: '{{ingredient}} is one of the {{group}}.',
+    anyOfClass: 'This name can mean any of the {{ingredient}}, and the allergy applies to each of them.',
     hiddenIngredient: 'This medicine contains {{ingredient}}, although its name may not say so.',
     wholeClass: '{{ingredient}} is one of the {{group}}, which are all avoided after a reaction to {{allergen}}.',
     sideChain: '{{ingredient}} has the same side chain as {{allergen}}, so the same reaction is likely.',

@@ -6,6 +6,7 @@ export const allergies: typeof english = {
     sameIngredient: 'Este medicamento contiene {{ingredient}}.',
     sameName: 'La alergia y este medicamento nombran «{{ingredient}}».',
     classMember: '{{ingredient}} pertenece al grupo «{{group}}».',
+    anyOfClass: 'Este nombre puede ser cualquiera del grupo «{{ingredient}}», y la alergia afecta a todos.',
     hiddenIngredient: 'Este medicamento contiene {{ingredient}}, aunque su nombre no lo diga.',
     wholeClass: '{{ingredient}} pertenece al grupo «{{group}}», que se evita entero tras una reacción a {{allergen}}.',
     sideChain: '{{ingredient}} tiene la misma cadena lateral que {{allergen}}: es probable la misma reacción.',
