@@ -21,7 +21,11 @@ export function AllergySheet({ patient, allergy, onClose }: AllergySheetProps): 
   const [removing, setRemoving] = useState(false);
   const form = useForm({
     // No severity is chosen for the caretaker: a guessed one would be read as fact.
-    initial: { allergen: allergy?.allergen ?? '', reaction: allergy?.reaction ?? '', severity: allergy?.severity ?? '' },
+    initial: {
+      allergen: allergy?.allergen ?? '',
+      reaction: allergy?.reaction ?? '',
+      severity: allergy?.severity ?? '',
+    },
     async onSubmit(values, changed) {
       if (allergy) await save('editAllergy', { id: allergy.id, body: changed });
       else await save('addAllergy', { body: { ...values, id: newId(), patientId: patient.id } });

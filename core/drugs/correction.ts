@@ -55,17 +55,18 @@ const agree = (sounds: string[]): boolean => distinct(sounds.map(meaningOf)).len
 export function correct(word: string): Reading {
   if (word.length < SHORTEST_CORRECTED) return UNKNOWN;
   const sound = soundOf(word);
-  const { genericSounds, byInitial } = vocabulary();
+  const { sounds, genericSounds, byInitial } = vocabulary();
   const isGeneric = (known: string): boolean => genericSounds.has(known);
   const candidates = byInitial.get(sound.charAt(0)) ?? [];
-  const within = (typos: number): string[] =>
-    candidates.filter((known) => Math.abs(known.length - sound.length) <= typos && typosBetween(sound, known) <= typos);
+  const within = (typos: number, among = candidates): string[] =>
+    among.filter((known) => Math.abs(known.length - sound.length) <= typos && typosBetween(sound, known) <= typos);
 
   const near = within(1);
   const completions = candidates.filter((known) => known.startsWith(sound) && isGeneric(known));
-  const isLong = word.length >= SHORTEST_SURE;
-  if (near.length > 0)
-    return { sounds: near, sure: isLong && near.some(isGeneric) && agree([...within(2), ...completions]) };
-  if (agree(completions)) return { sounds: completions, sure: isLong && agree([...within(2), ...completions]) };
-  return sound.length >= SHORTEST_WITH_TWO_TYPOS ? { sounds: within(2), sure: false } : UNKNOWN;
+  const readings = near.length === 0 && agree(completions) ? completions : near;
+  if (readings.length === 0)
+    return sound.length >= SHORTEST_WITH_TWO_TYPOS ? { sounds: within(2), sure: false } : UNKNOWN;
+
+  const hasNoRival = (): boolean => agree([...completions, ...within(2), ...within(1, [...sounds])]);
+  return { sounds: readings, sure: word.length >= SHORTEST_SURE && readings.some(isGeneric) && hasNoRival() };
 }
