@@ -25,6 +25,7 @@ export const TEMPERAMENTS = {
   steady: { median: [115, 150], spread: 0.14, daily: 0.06 },
   typical: { median: [125, 165], spread: 0.24, daily: 0.1 },
   noisy: { median: [110, 210], spread: 0.45, daily: 0.15 },
+  erratic: { median: [115, 150], spread: 0.65, daily: 0 },
 } as const;
 export type Temperament = keyof typeof TEMPERAMENTS;
 

@@ -10,7 +10,7 @@ import { sayGlucose } from '../phrases';
 const OFTEN = { atLeast: 3, share: 0.2 };
 const HIGHS_AFTER = { from: 2 * HOUR, to: 14 * HOUR, minDays: 2 };
 /** The chance of a false finding among all checks, and among those at the same times of day. */
-const FALSE_FINDING = { overall: 0.03, likeWithLike: 0.15 };
+const FALSE_FINDING = { overall: 0.02, likeWithLike: 0.15 };
 
 type UntakenDose = Dose & { status: 'missed' | 'refused' };
 

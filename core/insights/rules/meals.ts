@@ -9,7 +9,7 @@ import { sayMedicines } from '../phrases';
 
 const POOR_BELOW_PCT = 50;
 const POOR_DAYS = 3;
-const LOWS_AFTER_MEALS = { minDays: 2, falseFinding: 0.015 };
+const LOWS_AFTER_MEALS = { minDays: 2, falseFinding: 0.01 };
 
 type MainMeal = Exclude<Slot, 'snack'>;
 

@@ -1,29 +1,30 @@
 import type { Direction } from '../../vitals/schema';
-import { compare, isTwiceAsCommon, type Contrast } from '../chance';
+import { chanceOfAtLeast, isTwiceAsCommon, type Contrast } from '../chance';
 import { daysOf, readingsOf, type Check } from '../checks';
 import { readingEvidence, type Finding, type Rule } from '../finding';
 import type { Observations } from '../observations';
 import { sayGlucose } from '../phrases';
 
 const MIN_DAYS = 3;
-/** The chance of a false finding that each rule accepts, shared among the groups that it tries. */
-const FALSE_FINDING = { low: 0.08, high: 0.03 };
+/** The chance of a false finding that each rule accepts. A missed pattern of lows does the most harm. */
+const FALSE_FINDING = { low: 0.03, high: 0.012, context: 0.012 };
 
 const hoursFrom = (first: number, length: number): number[] =>
   Array.from({ length }, (_, index) => (first + index) % 24);
 
+const HOURS = hoursFrom(0, 24);
 const NIGHT = hoursFrom(22, 8);
-const WINDOWS = hoursFrom(0, 24).map((first) => hoursFrom(first, 3));
+const WINDOWS = [...[2, 3].flatMap((length) => HOURS.map((first) => hoursFrom(first, length))), NIGHT];
 const MEAL_CONTEXTS = ['fasting', 'pre-meal', 'post-meal'] as const;
 
-interface Gathering<Group> {
+interface Gathering<Group> extends Contrast {
   group: Group;
-  hits: Check[];
-  contrast: Contrast & { chance: number };
+  gathered: Check[];
+  chance: number;
 }
 
 /**
- * The group of checks in which lows or highs gather most, if chance does not explain it. Comparing with the
+ * The group of checks in which lows or highs gather most, and how likely that is by chance. Comparing with the
  * patient's other checks allows both for how often they are out of range and for when they are tested.
  */
 function gathering<Group>(
@@ -32,52 +33,52 @@ function gathering<Group>(
   groups: readonly Group[],
   includes: (group: Group, check: Check) => boolean,
 ): Gathering<Group> | null {
-  const isOut = ({ low, reading }: Check): boolean => (direction === 'low' ? low : reading.value1 > markedHigh);
-  const outOfRange = checks.filter(isOut);
+  const out = checks.filter(({ low, reading }) => (direction === 'low' ? low : reading.value1 > markedHigh));
   let best: Gathering<Group> | null = null;
-  for (const group of groups) {
-    const hits = outOfRange.filter((check) => includes(group, check));
-    if (daysOf(hits) < MIN_DAYS) continue;
-    const contrast = compare(
-      checks.map((check) => ({ stratum: 0, exposed: includes(group, check), outcome: isOut(check) })),
-    );
-    if (isTwiceAsCommon(contrast) && contrast.chance < (best?.contrast.chance ?? 1)) best = { group, hits, contrast };
+  for (const group of out.length < MIN_DAYS ? [] : groups) {
+    const gathered = out.filter((check) => includes(group, check));
+    const hits = gathered.length;
+    if (hits < MIN_DAYS) continue;
+    const exposed = checks.filter((check) => includes(group, check)).length;
+    const contrast = { hits, exposed, otherHits: out.length - hits, others: checks.length - exposed };
+    if (!isTwiceAsCommon(contrast) || daysOf(gathered) < MIN_DAYS) continue;
+    const chance = chanceOfAtLeast(hits, [{ trials: checks.length, exposed, outcomes: out.length }]);
+    if (chance < (best?.chance ?? 1)) best = { ...contrast, group, gathered, chance };
   }
-  return best && best.contrast.chance * groups.length <= FALSE_FINDING[direction] ? best : null;
+  return best;
 }
 
-/** The night, and each three hours in which this patient is tested. Every window tried weakens the test, so none lies within another. */
-function testedWindows(checks: readonly Check[]): number[][] {
-  const tested = new Set(checks.map(({ hour }) => hour));
-  const whenTested = (hours: number[]): number[] => hours.filter((hour) => tested.has(hour));
-  const kept: number[][] = [];
-  const addsHours = (hours: number[]): boolean => !kept.some((other) => hours.every((hour) => other.includes(hour)));
-  for (const hours of [...WINDOWS.map(whenTested).sort((a, b) => b.length - a.length), whenTested(NIGHT)]) {
-    if (addsHours(hours)) kept.push(hours);
+/** How many separate times of day are tested often enough to show a pattern. Each is one more try for chance. */
+function testingTimes(checks: readonly Check[]): number {
+  let times = 0;
+  for (let first = 0; first < HOURS.length; first++) {
+    if (checks.filter(({ hour }) => hour === first || hour === first + 1).length < MIN_DAYS) continue;
+    times++;
+    first += 2;
   }
-  return kept;
+  return Math.max(times, 1);
 }
 
 const onTheHour = (hour: number): string => `${String(hour % 24).padStart(2, '0')}:00`;
 
 function atOneTime(observed: Observations, direction: Direction): Finding | null {
-  const found = gathering(observed, direction, testedWindows(observed.checks), (hours, { hour }) =>
-    hours.includes(hour),
-  );
-  if (!found) return null;
-  const { group: hours, hits, contrast } = found;
-  const overnight = hits.every(({ hour }) => NIGHT.includes(hour));
+  const { checks, markedHigh } = observed;
+  const found = gathering(observed, direction, WINDOWS, (hours, { hour }) => hours.includes(hour));
+  if (!found || found.chance * testingTimes(checks) > FALSE_FINDING[direction]) return null;
+  const { group, gathered, ...contrast } = found;
+  const tested = group.filter((hour) => checks.some((check) => check.hour === hour));
+  const overnight = gathered.every(({ hour }) => NIGHT.includes(hour));
   return {
     kind: direction === 'high' ? 'highs_at_time' : overnight ? 'overnight_lows' : 'lows_at_time',
     urgency: direction === 'low' ? 'today' : 'review',
-    evidence: readingEvidence(readingsOf(hits)),
+    evidence: readingEvidence(readingsOf(gathered)),
     renewedBy: direction === 'high' ? 'half' : undefined,
     explain: (wording) =>
       wording.t(`insights.evidence.atTime.${direction}`, {
         ...contrast,
-        threshold: sayGlucose(observed.markedHigh, wording),
-        from: onTheHour(hours[0] ?? 0),
-        to: onTheHour((hours.at(-1) ?? 0) + 1),
+        threshold: sayGlucose(markedHigh, wording),
+        from: onTheHour(tested[0] ?? 0),
+        to: onTheHour((tested.at(-1) ?? 0) + 1),
       }),
   };
 }
@@ -88,17 +89,18 @@ export const highsAtOneTime: Rule = (observed) => atOneTime(observed, 'high');
 
 export const highsInOneContext: Rule = (observed) => {
   const found = gathering(observed, 'high', MEAL_CONTEXTS, (context, { reading }) => reading.context === context);
-  if (!found) return null;
+  if (!found || found.chance * MEAL_CONTEXTS.length > FALSE_FINDING.context) return null;
+  const { group, gathered, ...contrast } = found;
   return {
     kind: 'highs_in_context',
     urgency: 'review',
-    evidence: readingEvidence(readingsOf(found.hits)),
+    evidence: readingEvidence(readingsOf(gathered)),
     renewedBy: 'half',
     explain: (wording) =>
       wording.t('insights.evidence.inContext', {
-        ...found.contrast,
+        ...contrast,
         threshold: sayGlucose(observed.markedHigh, wording),
-        setting: wording.t(`insights.contexts.${found.group}`),
+        setting: wording.t(`insights.contexts.${group}`),
       }),
   };
 };
