@@ -4,10 +4,13 @@ import { evidenceOf } from '../../core/insights/assess';
 import type { Evidence } from '../../core/insights/finding';
 import { describeEvidence, tellingParts } from '../../core/insights/wording';
 import { dateIn } from '../../core/time/zones';
-import { breachesOf, type Limits } from '../../core/vitals/limits';
+import type { Limits } from '../../core/vitals/limits';
+import { statusOf } from '../../core/vitals/status';
 import { now } from '../../lib/clock';
 import { useWording } from '../../lib/wording';
 import { Divider, GroupTitle, Icon, List, Sheet, Tag, Text, type IconName } from '../kit';
+import { usePatientLine } from '../patients/usePatientLine';
+import { StatusTag } from '../vitals/StatusTag';
 import type { InsightSheetProps } from './MarkDoneSheet';
 import { URGENCY_TONES } from './urgency';
 
@@ -31,7 +34,6 @@ function EvidenceRow({ record, limits }: { record: Evidence; limits: Limits }): 
     reading?.timeUncertain && t('insights.records.timeUncertain'),
     reading?.context && t(`vitals.context.${reading.context}`),
   ];
-  const [breach] = reading ? breachesOf(reading, limits) : [];
   return (
     <View className="flex-row items-center gap-3 py-2.5">
       <Icon name={ICONS[record.type === 'reading' ? record.reading.metric : record.type]} color="muted" />
@@ -41,9 +43,7 @@ function EvidenceRow({ record, limits }: { record: Evidence; limits: Limits }): 
           {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {breach && (
-        <Tag tone={breach.urgent ? 'urgent' : breach.direction} label={t(`insights.records.${breach.direction}`)} />
-      )}
+      {reading && reading.metric !== 'weight' && <StatusTag status={statusOf(reading, limits)} metric={reading.metric} />}
     </View>
   );
 }
@@ -53,7 +53,7 @@ export function EvidenceSheet({ patient, insight, onClose }: InsightSheetProps):
   const { t } = wording;
   const records = evidenceOf(insight);
   return (
-    <Sheet scroll={false} title={t(`insights.kinds.${insight.kind}.title`)} subtitle={patient.name} onClose={onClose}>
+    <Sheet scroll={false} title={t(`insights.kinds.${insight.kind}.title`)} subtitle={usePatientLine(patient)} onClose={onClose}>
       <List
         data={records}
         contentContainerClassName="px-5 py-3"

@@ -6,6 +6,7 @@ import { newId } from '../../lib/api';
 import { save } from '../../lib/outbox';
 import { useWording } from '../../lib/wording';
 import { NoteSheet, showMessage } from '../kit';
+import { usePatientLine } from '../patients/usePatientLine';
 
 export interface InsightSheetProps {
   patient: Patient;
@@ -26,7 +27,7 @@ export function MarkDoneSheet({ patient, insight, onClose }: InsightSheetProps):
   return (
     <NoteSheet
       title={title}
-      subtitle={patient.name}
+      subtitle={usePatientLine(patient)}
       message={`${step}. ${t('insights.colleaguesSeeIt')}`}
       label={t('insights.whatWasDone')}
       submitLabel={t('insights.markDone')}

@@ -28,6 +28,7 @@ import {
   SubmitButton,
   useForm,
 } from '../kit';
+import { usePatientLine } from '../patients/usePatientLine';
 
 const PRESETS = ['7', '14', '30', '90'] as const;
 const CONTENTS = [
@@ -69,7 +70,7 @@ function ReportForm({ patient, maker }: { patient: Patient; maker: ReportMaker }
   return (
     <Screen
       title={t('report.title')}
-      subtitle={patient.name}
+      subtitle={usePatientLine(patient)}
       footer={
         <>
           <SubmitButton

@@ -9,7 +9,7 @@ import { currentOrders } from '../medicines/orders';
 import type { Medication } from '../medicines/schema';
 import { describeSchedule } from '../medicines/wording';
 import { dateIn } from '../time/zones';
-import { counts, type Reading } from '../vitals/schema';
+import { latestOf } from '../vitals/status';
 import { METRICS, type Metric } from '../vitals/units';
 import { formatReading } from '../vitals/wording';
 import { canCauseLows } from '../drugs/medicine';
@@ -56,9 +56,7 @@ function risks({ medicinesCausingLows, lows, falls }: Observations, wording: Wor
 
 function latestTile(metric: Metric, { chart, patient }: Report, wording: Wording): Markup {
   const { t, moment } = wording;
-  const latest = chart.reading
-    .filter((reading) => reading.metric === metric && counts(reading))
-    .reduce<Reading | null>((found, reading) => (found && found.takenAt > reading.takenAt ? found : reading), null);
+  const latest = latestOf(chart.reading, metric);
   const label = t(`vitals.metric.${metric}`);
   if (!latest) return tile(label, '—', t('report.notRecorded'));
   const when = latest.timeUncertain ? t('insights.records.timeUncertain') : moment(latest.takenAt);

@@ -22,7 +22,7 @@ const COLUMN_HOURS = [
 function glucoseEntry(reading: Reading, report: Report, wording: Wording): Markup {
   const { t, time } = wording;
   const context = reading.context && reading.context !== 'random' && t(`report.logbook.contexts.${reading.context}`);
-  return markup`<p><span class="muted">${time(reading.takenAt)}${reading.timeUncertain && '?'}</span>
+  return markup`<p class="entry"><span class="muted">${time(reading.takenAt)}${reading.timeUncertain && '?'}</span>
     <b>${flagged(formatReadingValue(reading, wording), reading, report.patient.limits)}</b> <span class="muted">${context}</span></p>`;
 }
 
@@ -86,10 +86,10 @@ export function logbook(report: Report, doses: readonly Dose[], wording: Wording
   const rows = datesIn(period, facility.timeZone).flatMap((day) => row(day) ?? []);
   // The patient's name is in the table's head, which repeats on every page.
   return markup`<section><table class="logbook">
-    <colgroup><col style="width: 10%"><col span="5" style="width: 11%"><col></colgroup>
+    <colgroup><col style="width: 9.5%"><col span="5" style="width: 11.7%"><col></colgroup>
     <thead><tr><th class="title" colspan="7">
       ${masthead(describePatient(report, wording), describeDates(report, wording))}
-      <h2>${t('report.logbook.title', { unit: facility.glucoseUnit })}</h2>
+      <h2>${t('report.logbook.title')}</h2>
       <p class="muted">${arrowKey(wording)} ${t('report.logbook.key')}</p>
     </th></tr>
     <tr><th>${t('report.logbook.day')}</th>

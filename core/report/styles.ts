@@ -35,6 +35,7 @@ th, td { padding: 2.5px 6px 2.5px 0; text-align: left; vertical-align: top; bord
 thead th { font-size: 10px; color: ${color.muted}; }
 tr, .finding, figure { break-inside: avoid; page-break-inside: avoid; }
 .logbook { font-size: 10px; }
+.logbook .entry { white-space: nowrap; }
 .logbook .title { padding: 0; border: 0; font-weight: normal; color: ${color.ink}; }
 .finding { display: flex; gap: 10px; padding: 4px 0; border-bottom: 1px solid ${color.line}; }
 .finding > :first-child { flex: 0 0 100px; }

@@ -97,8 +97,6 @@ export const insights = {
     refused: '{{medicine}} refused',
     fall: 'Fall',
     timeUncertain: 'Time uncertain',
-    low: 'Low',
-    high: 'High',
   },
   when: 'on {{date}} at {{time}}',
   whenUncertain: 'at an uncertain time',
@@ -110,7 +108,7 @@ export const insights = {
     repeatedLows: '{{lows}} readings under {{limit}} in 14 days. The lowest was {{reading}}.',
     lowNotRechecked: 'Glucose was {{reading}}, with no reading since.',
     lateRechecks_one: 'No recheck is recorded within an hour of {{reading}}.',
-    lateRechecks_other: '{{count}} lows have no recheck recorded within an hour.',
+    lateRechecks_other: 'No recheck is recorded within an hour of {{count}} lows.',
     nearLows: '{{near}} of {{checks}} checks were from {{from}} to {{to}}, on {{medicines}}.',
     noRecentReading: 'No glucose reading for {{days}} days. The last was {{reading}}.',
     noReadingYet: 'No glucose reading has been recorded yet.',
@@ -119,7 +117,7 @@ export const insights = {
     sustainedHigh: 'Above {{threshold}} twice within 24 hours, most recently {{reading}}.',
     veryHigh: 'Above {{threshold}} on two days running, most recently on {{date}}, reaching {{highest}}.',
     variability:
-      '{{readings}} readings ran from {{lowest}} to {{highest}}. Variability is {{variation}}%; the usual goal is {{goal}}% or less.',
+      'The {{readings}} readings ran from {{lowest}} to {{highest}}. Variability is {{variation}}%; the usual goal is {{goal}}% or less.',
     atTime: {
       low: 'From {{from}} to {{to}}, {{hits}} of {{exposed}} checks were low, against {{otherHits}} of {{others}} at other times.',
       high: 'From {{from}} to {{to}}, {{hits}} of {{exposed}} checks were above {{threshold}}, against {{otherHits}} of {{others}} at other times.',

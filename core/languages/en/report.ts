@@ -83,9 +83,9 @@ export const report = {
   noReadings: 'No readings in this period.',
   insights: 'Insights from the 14 days to {{when}}',
   staffStep: 'Step for staff: {{step}}.',
-  arrows: '{{low}} low, {{high}} high,',
+  arrows: 'Glucose in {{unit}}. {{low}} low, {{high}} high,',
   logbook: {
-    title: 'Logbook: glucose in {{unit}}',
+    title: 'Logbook',
     key: 'F fasting, B before a meal, A after a meal, ? time uncertain. Days with no record are left out.',
     contexts: { fasting: 'F', 'pre-meal': 'B', 'post-meal': 'A' },
     day: 'Day',

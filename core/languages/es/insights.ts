@@ -111,8 +111,6 @@ export const insights: typeof english = {
     refused: '{{medicine}}: dosis rechazada',
     fall: 'Caída',
     timeUncertain: 'Hora incierta',
-    low: 'Baja',
-    high: 'Alta',
   },
   when: 'el {{date}} a las {{time}}',
   whenUncertain: 'a una hora incierta',
@@ -133,7 +131,7 @@ export const insights: typeof english = {
     sustainedHigh: 'Por encima de {{threshold}} dos veces en 24 horas; la última, {{reading}}.',
     veryHigh: 'Por encima de {{threshold}} dos días seguidos; el último, el {{date}}. Llegó a {{highest}}.',
     variability:
-      '{{readings}} lecturas fueron de {{lowest}} a {{highest}}. La variabilidad es del {{variation}} %; el objetivo habitual es {{goal}} % o menos.',
+      'Las {{readings}} lecturas fueron de {{lowest}} a {{highest}}. La variabilidad es del {{variation}} %; el objetivo habitual es {{goal}} % o menos.',
     atTime: {
       low: 'De {{from}} a {{to}}, {{hits}} de {{exposed}} controles fueron bajos, frente a {{otherHits}} de {{others}} a otras horas.',
       high: 'De {{from}} a {{to}}, {{hits}} de {{exposed}} controles superaron {{threshold}}, frente a {{otherHits}} de {{others}} a otras horas.',

@@ -86,9 +86,9 @@ export const report: typeof english = {
   noReadings: 'No hay lecturas en este periodo.',
   insights: 'Observaciones de los 14 días hasta el {{when}}',
   staffStep: 'Paso para el personal: {{step}}.',
-  arrows: '{{low}} baja, {{high}} alta,',
+  arrows: 'Glucosa en {{unit}}. {{low}} baja, {{high}} alta,',
   logbook: {
-    title: 'Diario: glucosa en {{unit}}',
+    title: 'Diario',
     key: 'Ay en ayunas, A antes de comer, D después de comer, ? hora incierta. Se omiten los días sin registros.',
     contexts: { fasting: 'Ay', 'pre-meal': 'A', 'post-meal': 'D' },
     day: 'Día',
