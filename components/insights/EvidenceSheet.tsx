@@ -43,7 +43,9 @@ function EvidenceRow({ record, limits }: { record: Evidence; limits: Limits }): 
           {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {reading && reading.metric !== 'weight' && <StatusTag status={statusOf(reading, limits)} metric={reading.metric} />}
+      {reading && reading.metric !== 'weight' && (
+        <StatusTag status={statusOf(reading, limits)} metric={reading.metric} />
+      )}
     </View>
   );
 }
@@ -53,7 +55,12 @@ export function EvidenceSheet({ patient, insight, onClose }: InsightSheetProps):
   const { t } = wording;
   const records = evidenceOf(insight);
   return (
-    <Sheet scroll={false} title={t(`insights.kinds.${insight.kind}.title`)} subtitle={usePatientLine(patient)} onClose={onClose}>
+    <Sheet
+      scroll={false}
+      title={t(`insights.kinds.${insight.kind}.title`)}
+      subtitle={usePatientLine(patient)}
+      onClose={onClose}
+    >
       <List
         data={records}
         contentContainerClassName="px-5 py-3"

@@ -18,4 +18,5 @@ export function flagged(text: string, reading: Reading, limits: Limits): Markup 
   return markup`<span class="${breaches[0]?.direction}">${text}${arrows}</span>`;
 }
 
-export const arrowKey = ({ t, facility }: Wording): string => t('report.arrows', { ...ARROWS, unit: facility.glucoseUnit });
+export const arrowKey = ({ t, facility }: Wording): string =>
+  t('report.arrows', { ...ARROWS, unit: facility.glucoseUnit });

@@ -1,7 +1,18 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { CONVENTIONS, dateOn, doseMark, english, NOW, on, order, range, reading, routine } from '../../tests/support/insights';
+import {
+  CONVENTIONS,
+  dateOn,
+  doseMark,
+  english,
+  NOW,
+  on,
+  order,
+  range,
+  reading,
+  routine,
+} from '../../tests/support/insights';
 import { COLORS, NO_RECORDS, reportOf } from '../../tests/support/report';
 import { wordingFor } from '../languages/wording';
 import { acceptDates, lastDays } from './compile';
@@ -10,13 +21,22 @@ import { reportHtml } from './document';
 import { fileNameOf } from './wording';
 
 const htmlOf = (...report: Parameters<typeof reportOf>) => reportHtml(reportOf(...report), english, COLORS);
-const pagesOf = (html) => html.split('<section>').slice(1).map((page) => page.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' '));
+const pagesOf = (html) =>
+  html
+    .split('<section>')
+    .slice(1)
+    .map((page) => page.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' '));
 const rowsOf = (report, wording = english) => Papa.parse<any>(readingsCsv(report, wording), { header: true }).data;
 
 describe('the first page', () => {
   const insulin = order('Insulin glargine', ['21:00'], { dose: '18 units' });
-  const marks = range(-40, -1).filter((day) => day !== -3).map((day) => doseMark(insulin, on(day, 21)));
-  const contents = { medications: [insulin, order('Old Medicine', ['08:00'], { stoppedAt: on(-50) })], reading: routine() };
+  const marks = range(-40, -1)
+    .filter((day) => day !== -3)
+    .map((day) => doseMark(insulin, on(day, 21)));
+  const contents = {
+    medications: [insulin, order('Old Medicine', ['08:00'], { stoppedAt: on(-50) })],
+    reading: routine(),
+  };
 
   it('tells a crew who it is, the allergies, the risk of a low and the last dose', () => {
     const allergies = [{ allergen: 'Penicillin', reaction: 'hives', severity: 'severe', removedAt: null }];
@@ -45,7 +65,10 @@ describe('the first page', () => {
 it('joins the server’s records with waiting ones, and leaves out errors and other days', () => {
   const [sent, mistake, waiting] = [111, 555, 133].map((value, index) => reading(on(-3, index), value));
   const fetched = { ...NO_RECORDS, reading: [sent, mistake] };
-  const report = reportOf({ reading: [sent, { ...mistake, retractedAt: NOW }, waiting, reading(on(-20), 99)] }, { fetched });
+  const report = reportOf(
+    { reading: [sent, { ...mistake, retractedAt: NOW }, waiting, reading(on(-20), 99)] },
+    { fetched },
+  );
   expect(rowsOf(report).map(({ Value }) => Value)).toEqual(['111', '133']);
   expect(pagesOf(reportHtml(report, english, COLORS)).join()).not.toContain('555');
 });
@@ -61,13 +84,22 @@ it('keeps any name or note as text in the page', () => {
     return htmlOf(contents, { allergies }).match(/<[^>]*>/g);
   };
   const pieces = fc.constantFrom('<script>', '</title>', '"', "'", '&', '{{name}}', '$t(common.save)', '<!--', 'x');
-  fc.assert(fc.property(fc.string({ unit: pieces, minLength: 1 }), (text) => void expect(tagsWith(text)).toEqual(tagsWith('x'))), { numRuns: 30 });
+  fc.assert(
+    fc.property(
+      fc.string({ unit: pieces, minLength: 1 }),
+      (text) => void expect(tagsWith(text)).toEqual(tagsWith('x')),
+    ),
+    { numRuns: 30 },
+  );
 });
 
 describe('the CSV', () => {
   it("uses the facility's clock and units, and gives HI no number", () => {
     const facility = { ...CONVENTIONS, name: 'Test Home', timeZone: 'America/Chicago', glucoseUnit: 'mmol/L' } as const;
-    const readings = [reading(on(-1, 2), 180, { context: 'fasting' }), reading(on(-1, 3), 600, { beyondRange: 'high' })];
+    const readings = [
+      reading(on(-1, 2), 180, { context: 'fasting' }),
+      reading(on(-1, 3), 600, { beyondRange: 'high' }),
+    ];
     expect(rowsOf(reportOf({ reading: readings }, { facility }), wordingFor('en', facility))).toMatchObject([
       { Date: '2027-02-27', Time: '20:00', Value: '10', Unit: 'mmol/L', Context: 'Fasting' },
       { Value: '', 'Beyond the meter’s range': 'HI' },
@@ -81,7 +113,9 @@ describe('the CSV', () => {
 });
 
 it('names files with plain letters only', () => {
-  expect(fileNameOf(reportOf({ patient: { name: '../José O’Test' } }), 'pdf')).toMatch(/^jose_o_?test_2027-02-16_2027-03-01\.pdf$/);
+  expect(fileNameOf(reportOf({ patient: { name: '../José O’Test' } }), 'pdf')).toMatch(
+    /^jose_o_?test_2027-02-16_2027-03-01\.pdf$/,
+  );
 });
 
 it('refuses a period that is unfinished, backwards, in the future or over 366 days', () => {

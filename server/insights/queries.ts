@@ -1,5 +1,5 @@
 import type { PeriodRecords } from '../../core/report/schema';
-import type { Instant, Period } from '../../core/time/instants';
+import { isWithin, type Instant, type Period } from '../../core/time/instants';
 import { dateIn } from '../../core/time/zones';
 import { METRICS } from '../../core/vitals/units';
 import { prepared } from '../database/queries';
@@ -34,6 +34,6 @@ export async function loadPeriodRecords(
       .where('date', '>=', dateIn(from, timeZone))
       .where('date', '<=', dateIn(to, timeZone))
       .execute(),
-    falls: (await fallTimesSince(db, patientId, from)).filter((at) => at < to),
+    falls: (await fallTimesSince(db, patientId, from)).filter((at) => isWithin(at, { from, to })),
   };
 }
