@@ -9,7 +9,8 @@ import { useRecord } from '../../lib/cache';
 import { useWording } from '../../lib/wording';
 import { Card, Text } from '../kit';
 import { WaitingMark } from '../offline/WaitingMark';
-import { AlertFigure, AlertTag } from './AlertParts';
+import { ReadingValue } from '../vitals/ReadingValue';
+import { AlertTag } from './AlertParts';
 
 export const AlertCard = memo(function AlertCard({ alert, now }: { alert: Alert; now: Instant }): ReactNode {
   const wording = useWording();
@@ -40,7 +41,7 @@ export const AlertCard = memo(function AlertCard({ alert, now }: { alert: Alert;
             </Text>
           )}
         </View>
-        {facts?.about === 'reading' && <AlertFigure reading={facts.reading} size="heading" />}
+        {facts?.about === 'reading' && <ReadingValue reading={facts.reading} size="title" />}
       </View>
       {outcome ? (
         <Text size="caption" color="muted" numberOfLines={2}>

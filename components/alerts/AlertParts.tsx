@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Alert } from '../../core/alerts/schema';
 import { titleOf } from '../../core/alerts/wording';
-import type { Measurement } from '../../core/vitals/limits';
-import { shownUnit } from '../../core/vitals/units';
-import { formatReadingValue } from '../../core/vitals/wording';
 import { save } from '../../lib/outbox';
 import { useWording } from '../../lib/wording';
-import { Tag, Text, type Tone } from '../kit';
+import { Tag, type Tone } from '../kit';
 
 const TONES: Record<Alert['kind'], Tone> = {
   vital_high: 'high',
@@ -27,20 +23,6 @@ export function AlertTag({ alert }: { alert: Alert }): ReactNode {
   const label = alert.urgent ? wording.t('alerts.notifications.urgent', { alert: title }) : title;
   const tone = alert.urgent && alert.status !== 'resolved' ? 'urgent' : TONES[alert.kind];
   return <Tag tone={tone} label={label} className="shrink" />;
-}
-
-export function AlertFigure({ reading, size }: { reading: Measurement; size: 'heading' | 'hero' }): ReactNode {
-  const wording = useWording();
-  return (
-    <View className={size === 'hero' ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end'}>
-      <Text size={size}>{formatReadingValue(reading, wording)}</Text>
-      {!reading.beyondRange && (
-        <Text size={size === 'hero' ? 'body' : 'caption'} color="muted">
-          {shownUnit(reading.metric, wording.facility)}
-        </Text>
-      )}
-    </View>
-  );
 }
 
 export const acknowledge = (alert: Alert): Promise<Alert> =>

@@ -6,22 +6,13 @@ import type { Wording } from '../../core/languages/wording';
 import type { Patient } from '../../core/patients/schema';
 import type { Instant } from '../../core/time/instants';
 import type { Limits } from '../../core/vitals/limits';
-import type { Metric } from '../../core/vitals/units';
-import { formatChange, formatQuantity, formatValue } from '../../core/vitals/wording';
+import { formatChange, formatLimits } from '../../core/vitals/wording';
 import { useNow } from '../../lib/clock';
 import { useWording } from '../../lib/wording';
 import { Card, Text } from '../kit';
 import { WaitingMark } from '../offline/WaitingMark';
-import { AlertFigure, AlertTag } from './AlertParts';
-
-function limitsLine(metric: Metric, { glucose, systolic, diastolic, weight }: Limits, wording: Wording): string {
-  const [low, high] = {
-    glucose: [formatValue(glucose.low, 'glucose', wording), formatQuantity(glucose.high, 'glucose', wording)],
-    bp: [`${systolic.low}/${diastolic.low}`, `${systolic.high}/${diastolic.high}`],
-    weight: [formatChange(weight.low, 'weight', wording), formatChange(weight.high, 'weight', wording)],
-  }[metric];
-  return wording.t('alerts.facts.limits', { low, high });
-}
+import { ReadingValue } from '../vitals/ReadingValue';
+import { AlertTag } from './AlertParts';
 
 function linesOf(alert: Alert, limits: Limits | undefined, now: Instant, wording: Wording): (string | undefined)[] {
   const { t, moment } = wording;
@@ -35,7 +26,7 @@ function linesOf(alert: Alert, limits: Limits | undefined, now: Instant, wording
     timeUncertain
       ? t('alerts.facts.takenUncertain')
       : t('alerts.facts.taken', { moment: moment(reading.takenAt, now) }),
-    limits && limitsLine(reading.metric, limits, wording),
+    limits && t('alerts.facts.limits', { limits: formatLimits(limits, reading.metric, wording) }),
   ];
 }
 
@@ -53,7 +44,7 @@ export function AlertSummary({ alert, patient }: { alert: Alert; patient?: Patie
         </Text>
       </View>
       {facts?.about === 'reading' ? (
-        <AlertFigure reading={facts.reading} size="hero" />
+        <ReadingValue reading={facts.reading} size="hero" />
       ) : (
         <Text size={isBare ? 'figure' : 'lead'} bold>
           {isBare ? kindOf(alert, wording) : factsOf(alert, wording, now)}

@@ -8,6 +8,7 @@ import { useNow } from '../../lib/clock';
 import { useWording } from '../../lib/wording';
 import { Button, EmptyState, List, Loaded, Screen, Segments, type IconName } from '../kit';
 import { AlertCard } from './AlertCard';
+import { ReportFallButton } from './ReportFallButton';
 
 const EMPTY_ICONS: Record<AlertStatus, IconName> = {
   open: 'checkmark-circle-outline',
@@ -75,7 +76,7 @@ export function AlertsScreen(): ReactNode {
     return { value, label: total ? t('alerts.withCount', { label, total }) : label };
   });
   return (
-    <Screen tab title={t('kit.tabs.alerts')} scroll={false}>
+    <Screen tab title={t('kit.tabs.alerts')} actions={<ReportFallButton />} scroll={false}>
       <View className="px-4 pb-2 pt-1">
         <Segments label={t('alerts.show')} options={options} value={shown} onChange={setShown} />
       </View>

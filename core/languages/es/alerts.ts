@@ -7,7 +7,7 @@ export const alerts: typeof english = {
     battery_low: 'Batería baja',
     fall: 'Caída',
     call_count: 'Llamadas repetidas',
-    missed_dose: 'Dosis olvidada',
+    missed_dose: 'Dosis sin dar',
     allergy_conflict: 'Conflicto con una alergia',
     double_dose: 'Dosis dada dos veces',
     device_silent: 'Sensor sin señal',
@@ -32,7 +32,7 @@ export const alerts: typeof english = {
     taken: 'Tomada: {{moment}}',
     takenUncertain: 'El reloj del glucómetro estaba mal, así que se desconoce la hora de esta lectura',
     happened: 'Ocurrió: {{moment}}',
-    limits: 'Límites: de {{low}} a {{high}}',
+    limits: 'Límites: {{limits}}',
   },
   status: { open: 'Abiertas', acknowledged: 'En curso', resolved: 'Resueltas' },
   state: { open: 'Abierta', acknowledged: 'En curso', resolved: 'Resuelta' },
@@ -42,7 +42,7 @@ export const alerts: typeof english = {
   empty: {
     open: {
       title: 'No hay alertas abiertas',
-      message: 'Aquí aparecen las lecturas fuera de límites, las caídas y las dosis olvidadas.',
+      message: 'Aquí aparecen las lecturas fuera de límites, las caídas y las dosis sin dar.',
     },
     acknowledged: { title: 'Nada en curso', message: 'Una alerta atendida sigue aquí hasta que se resuelve.' },
     resolved: { title: 'No hay alertas resueltas', message: 'Las alertas resueltas se guardan aquí con sus notas.' },
@@ -92,6 +92,7 @@ export const alerts: typeof english = {
   },
   fall: {
     report: 'Comunicar una caída',
+    who: '¿Quién se ha caído?',
     when: '¿Cuándo ocurrió?',
     note: '¿Qué pasó? (opcional)',
     send: 'Enviar alerta urgente',
@@ -116,7 +117,7 @@ export const alerts: typeof english = {
     signedOutBody: 'Las alertas ya no llegan a este teléfono. Inicie sesión de nuevo.',
     outOfContactTitle: 'Las alertas no llegan a este teléfono',
     outOfContactBody: 'Lleva 5 minutos sin contacto con el servidor. Abra la aplicación y revise el wifi.',
-    lapseTitle: 'Su turno termina en 15 minutos',
+    lapseTitle: 'Su turno termina pronto',
     lapseBody: '¿Sigue trabajando? Abra la aplicación para ampliarlo.',
     serviceTitle: 'De turno',
     serviceBody: 'A la escucha de alertas',
