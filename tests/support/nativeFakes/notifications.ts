@@ -1,6 +1,6 @@
 // Keeps what the phone would: `shown` is its tray, `pending` what waits for its time, `sounded` each one ever shown.
 jest.mock('expo-notifications', () => {
-  const listeners = new Set<(response: unknown) => void>();
+  const listeners = new Set<any>();
   const phone = {
     shown: new Map<string, any>(),
     pending: new Map<string, any>(),
@@ -33,7 +33,7 @@ jest.mock('expo-notifications', () => {
     dismissAllNotificationsAsync: async () => phone.shown.clear(),
     getLastNotificationResponse: () => phone.lastResponse,
     clearLastNotificationResponse: () => void (phone.lastResponse = null),
-    addNotificationResponseReceivedListener(listener: (response: unknown) => void) {
+    addNotificationResponseReceivedListener(listener) {
       listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
     },
@@ -41,14 +41,19 @@ jest.mock('expo-notifications', () => {
 });
 
 jest.mock('react-native-notify-kit', () => {
-  let task: () => Promise<void>;
+  let task;
   const service = { notification: null as any, taskRunning: false };
+  const settings = { android: { alarm: 1 } };
   return {
     __esModule: true,
     service,
+    settings,
+    AndroidNotificationSetting: { DISABLED: 0, ENABLED: 1 },
     AndroidImportance: { LOW: 2 },
     default: {
-      registerForegroundService: (runner: typeof task) => void (task = runner),
+      registerForegroundService: (runner) => void (task = runner),
+      getNotificationSettings: async () => settings,
+      openAlarmPermissionSettings: jest.fn(),
       onBackgroundEvent: jest.fn(),
       createChannel: async ({ id }: { id: string }) => id,
       async displayNotification(notification: unknown) {
