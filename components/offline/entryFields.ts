@@ -47,10 +47,9 @@ export interface EntryField {
   unit?: Unit;
 }
 
-/** What a device reported cannot be retyped, nor a name whose allergy check or code travels with the entry. */
+/** What a device reported cannot be retyped, nor a name whose allergy check travels with the entry. */
 function isFixed(entry: Entry, name: FieldName): boolean {
   if (entry.type === 'medication') return name === 'name';
-  if (entry.type === 'allergy') return name === 'allergen' && Boolean(entry.body.rxcui);
   if (entry.type === 'device') return entry.record.kind === 'glucometer';
   return entry.type === 'reading' && Boolean(entry.body.seqKey || (name === 'value1' && entry.body.beyondRange));
 }
@@ -67,7 +66,7 @@ function fieldOf(entry: Entry, name: FieldName, wording: Wording): EntryField {
 
 /** The field that would answer the refusal. */
 export const refusedField = ({ refusal }: Entry): string | undefined =>
-  refusal?.code === ('allergy_conflict' as string) ? 'overrideReason' : refusal?.field;
+  refusal?.code === 'allergy_conflict' ? 'overrideReason' : refusal?.field;
 
 export const fieldsOf = (entry: Entry, wording: Wording): EntryField[] =>
   (Object.keys(KINDS) as FieldName[])
