@@ -14,14 +14,20 @@ clock.onCorrected = () => queueMicrotask(() => clockEvents.emit('jumped'));
 /** The time by the server's clock. Use it in place of `Date.now()`. */
 export const now = (): Instant => clock.now();
 
+/** Moves on at each whole interval, so that a dose due at 08:00 shows as due at 08:00. */
 export function useNow(intervalMs: number = MINUTE): Instant {
   const [time, setTime] = useState(now);
   useEffect(() => {
-    const tick = (): void => setTime(now());
-    const timer = setInterval(tick, intervalMs);
+    const arm = () => setTimeout(tick, intervalMs - (Date.parse(now()) % intervalMs));
+    function tick(): void {
+      setTime(now());
+      clearTimeout(timer);
+      timer = arm();
+    }
+    let timer = arm();
     clockEvents.on('jumped', tick);
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       clockEvents.off('jumped', tick);
     };
   }, [intervalMs]);

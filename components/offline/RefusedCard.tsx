@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { describeProblem } from '../../core/api/refusal';
+import { formatReading } from '../../core/vitals/wording';
 import { recordNow } from '../../lib/cache';
 import { useNow } from '../../lib/clock';
 import { discardEntries, retryEntries, useOutbox, type Entry } from '../../lib/outbox';
@@ -10,7 +11,7 @@ import { attempt, Banner, Button, Card, confirm, Text } from '../kit';
 import { detailsOf, kindOf, patientsOf, summaryOf, type Lot, type NameOf } from './describeEntry';
 import { correctableFields } from './entryFields';
 
-const MOST_LISTED = 5;
+const MOST_LISTED = 3;
 
 const nameOf: NameOf = (type, id) => recordNow(type, id)?.name;
 
@@ -35,7 +36,11 @@ export function RefusedCard({ lot, onCorrect }: { lot: Lot; onCorrect: (entry: E
   const summary =
     lot.length > 1 ? t('offline.notSaved.meterReadings', { count: lot.length }) : summaryOf(entry, wording, nameOf);
   const patients = patientsOf(entry, wording);
-  const canCorrect = correctableFields(entry, wording).length > 0;
+  const outOfScope = entry.refusal?.code === 'not_found';
+  const canCorrect = !outOfScope && correctableFields(entry, wording).length > 0;
+  const details = detailsOf(entry, wording);
+  const meterLine = (listed: Entry): string[] =>
+    listed.type === 'reading' ? [formatReading(listed.record, wording), moment(listed.record.takenAt, now)] : [];
   const named = (label: string): { label: string; spokenLabel: string } => ({
     label,
     spokenLabel: t('offline.notSaved.action', { action: label, entry: summary || kind }),
@@ -63,18 +68,31 @@ export function RefusedCard({ lot, onCorrect }: { lot: Lot; onCorrect: (entry: E
           {summary || patients}
         </Text>
         {summary && patients ? <Text>{patients}</Text> : null}
-        <EntryLines
-          entries={lot}
-          line={(listed) => [lot.length > 1 ? summaryOf(listed, wording, nameOf) : '', ...detailsOf(listed, wording)]}
-        />
+        {lot.length > 1 && <EntryLines entries={lot} line={meterLine} />}
+        {lot.length === 1 && details.length > 0 && (
+          <Text size="caption" color="muted">
+            {details.join('\n')}
+          </Text>
+        )}
       </View>
-      {entry.refusal && <Banner tone="danger" message={describeProblem(entry.refusal, t)} />}
+      {entry.refusal && (
+        <Banner tone="danger" message={describeProblem(entry.refusal, t)}>
+          {outOfScope && (
+            <Text size="caption" color="high">
+              {t('offline.notSaved.askAdmin')}
+            </Text>
+          )}
+        </Banner>
+      )}
       {held.length > 0 && (
         <View className="gap-0.5">
           <Text size="caption" bold>
             {t('offline.notSaved.held', { count: held.length })}
           </Text>
-          <EntryLines entries={held} line={(later) => [kindOf(later, wording), summaryOf(later, wording, nameOf)]} />
+          <EntryLines
+            entries={held}
+            line={(later) => [kindOf(later, wording), summaryOf(later, wording, nameOf) || patientsOf(later, wording)]}
+          />
         </View>
       )}
       <View className="flex-row flex-wrap gap-2">

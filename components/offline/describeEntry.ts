@@ -1,3 +1,4 @@
+import { titleOf } from '../../core/alerts/wording';
 import type { Wording } from '../../core/languages/wording';
 import { formatReading } from '../../core/vitals/wording';
 import type { Entry } from '../../lib/outbox/entry';
@@ -29,7 +30,10 @@ function gistOf(entry: Entry, wording: Wording, nameOf: NameOf): (string | false
       return [name, dose, times.join(', '), stoppedAt && t('offline.states.stopped')];
     }
     case 'alert':
-      return [entry.record.status !== 'open' && t(`offline.states.${entry.record.status}`)];
+      return [
+        titleOf(entry.record, wording),
+        entry.record.status !== 'open' && t(`offline.states.${entry.record.status}`),
+      ];
     case 'mealRecord':
       return [entry.record.items, t('offline.states.eaten', { percent: entry.record.eatenPct })];
     case 'dietAssignment':

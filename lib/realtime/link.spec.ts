@@ -43,6 +43,11 @@ it('stays online while pings are answered, and counts silence as a loss', () => 
   expect(sockets[0].close).toHaveBeenCalled();
 });
 
+it("answers the server's own pong with a ping", () => {
+  say('pong');
+  expect(sockets[0].send).toHaveBeenLastCalledWith('{"type":"ping"}');
+});
+
 it('backs off, remembers since when it is offline, and tries at once when woken', () => {
   sockets[0].onclose({ code: 1006 });
   const { since } = link.connection.getState();

@@ -82,6 +82,8 @@ export class Link {
   }
 
   private hear(message: RealtimeMessage & { now?: Instant }): void {
+    // A sleeping phone's timers stand still, so the server prompts the heartbeat with a pong of its own.
+    if (message.type === 'pong' && this.askedAt === null) return this.ping();
     if (message.type === 'ready' || message.type === 'pong') {
       if (message.now && this.askedAt !== null) this.parts.clock.compare(message.now, this.askedAt);
       this.askedAt = null;

@@ -59,6 +59,8 @@ async function deactivate(expiredEmail: string | null = null): Promise<void> {
 
 async function noteMe({ id }: Pass, me: Me): Promise<void> {
   if (active?.pass.id !== id || JSON.stringify(me) === JSON.stringify(active.pass.me)) return;
+  // Another tab may just have signed out, which storing the pass again would undo.
+  if (!(await storedPasses(report)).some((stored) => stored.id === id && !stored.leaving)) return;
   const joined = !active.pass.me.facility && me.facility;
   active.pass = { ...active.pass, me };
   await storePass(active.pass);

@@ -1,5 +1,8 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import pLimit from 'p-limit';
+
+const PACKED_AT_ONCE = 8;
 
 /** The part of AsyncStorage that the app relies on. */
 export interface KeyValueStore {
@@ -35,7 +38,11 @@ export class Vault {
   }
 
   async write(pairs: [key: string, value: unknown][]): Promise<void> {
-    const packed = pairs.map(async ([key, value]): Promise<[string, string]> => [key, await this.pack(value)]);
+    // The screen can draw while the cipher works, so a thousand values are not all compressed in one go.
+    const inTurn = pLimit(PACKED_AT_ONCE);
+    const packed = pairs.map(([key, value]) =>
+      inTurn(async (): Promise<[string, string]> => [key, await this.pack(value)]),
+    );
     await this.store.multiSet(await Promise.all(packed));
   }
 

@@ -120,7 +120,9 @@ it('goes on sending after a sign-out, and shows the next person nothing of the l
   await button(page, 'Sign out').click();
   await see(page, '1 entry has not reached the server');
   await screenshot(page, 'sign-out-warning');
-  await button(page.getByRole('alertdialog').or(page.getByRole('dialog')), 'Sign out').last().click();
+  await button(page.getByRole('alertdialog').or(page.getByRole('dialog')), 'Sign out')
+    .last()
+    .click();
   await see(page, '1 unsent entry is kept safe on this device');
   await screenshot(page, 'signed-out-with-entries');
   expect(await storedKeys(page, 'cache/')).toEqual([]);

@@ -40,6 +40,7 @@ export const offline = {
     andMore: 'and {{count}} more',
     held_one: '{{count}} later entry waits with it:',
     held_other: '{{count}} later entries wait with it:',
+    askAdmin: 'Ask an admin for access, then try again.',
     correct: 'Correct',
     correctTitle: 'Correct the entry',
     queued: 'Queued to send again',

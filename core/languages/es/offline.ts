@@ -5,7 +5,7 @@ export const offline: typeof english = {
   status: {
     offline: 'Sin conexión',
     connecting: 'Conectando…',
-    dataAge: '{{state}} · actualizado {{age}}',
+    dataAge: '{{state}} · datos de {{age}}',
     waiting_one: '{{count}} registro pendiente de envío',
     waiting_other: '{{count}} registros pendientes de envío',
     stalled: 'El servidor no está aceptando registros. La aplicación sigue intentándolo',
@@ -44,6 +44,7 @@ export const offline: typeof english = {
     andMore: 'y {{count}} más',
     held_one: '{{count}} registro posterior espera con él:',
     held_other: '{{count}} registros posteriores esperan con él:',
+    askAdmin: 'Pida acceso a un administrador y vuelva a intentarlo.',
     correct: 'Corregir',
     correctTitle: 'Corregir el registro',
     queued: 'En cola para enviarse de nuevo',
