@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '../../lib/wording';
@@ -41,7 +41,7 @@ export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** A virtualised list with the page's padding and gaps. */
-export function List<Item>(list: FlatListProps<Item>): ReactNode {
+export function List<Item>(list: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
   return (
     <FlatList
       tabIndex={0}

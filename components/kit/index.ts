@@ -7,7 +7,7 @@ export { EmptyState, Loaded, Loading } from './EmptyState';
 export { Field, FieldError, PickerTrigger, type FieldProps, type Option } from './Field';
 export { FormScreen, FormSheet, NoteSheet, SubmitButton, useLeaveGuard } from './FormFrames';
 export { Icon, type IconName } from './Icon';
-export { attempt, confirm, showMessage } from './overlayStore';
+export { attempt, confirm, confirmDiscard, showMessage } from './overlayStore';
 export { Pager } from './Pager';
 export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';

@@ -9,6 +9,7 @@ import { MeterAutoSync } from '../devices/MeterAutoSync';
 import { ScreenExtras } from '../kit/Screen';
 import { DoseReminders } from '../medicines/DoseReminders';
 import { SyncStatus } from '../offline/SyncStatus';
+import { RecheckReminders } from '../vitals/RecheckReminders';
 import { CrashedScreen } from './CrashedScreen';
 
 const NOTICES = (
@@ -37,6 +38,7 @@ export function StaffApp({ startAtPatients }: { startAtPatients: boolean }): Rea
       />
       <AlertServices />
       <DoseReminders />
+      <RecheckReminders />
       <MeterAutoSync />
       <PasswordOffer />
     </ScreenExtras>

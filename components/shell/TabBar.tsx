@@ -40,16 +40,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 className={`h-8 w-14 items-center justify-center rounded-full ${selected ? 'bg-primary-soft' : ''}`}
               >
                 <Icon name={selected ? icon : `${icon}-outline`} color={color} />
-                {badged && (
-                  <View aria-hidden className="absolute -top-1.5 left-8">
-                    <CountBadge count={count} label={countInWords} />
-                  </View>
-                )}
               </View>
               {/* Five labels fill a small phone, so they keep their size under larger text, as the platforms' own do. */}
               <Text bold color={color} numberOfLines={1} allowFontScaling={false} style={TYPE_SCALE.caption}>
                 {label}
               </Text>
+              {badged && (
+                <View aria-hidden className="absolute left-1/2 top-0.5 ml-1">
+                  <CountBadge count={count} label={countInWords} />
+                </View>
+              )}
             </Pressable>
           );
         })}

@@ -6,7 +6,6 @@ export const settings = {
   largerTextHint: 'With stronger contrast',
   voiceEntry: 'Voice entry — coming soon',
   facility: { title: 'Facility', edit: 'Name and time zone' },
-  account: 'Account',
   about: {
     title: 'About',
     version: '{{product}} {{version}}',
@@ -46,6 +45,7 @@ export const settings = {
     inviteHint: 'They join by signing in with this address. Let them know, as no message is sent.',
     invited: '{{name}} can now sign in',
     edit: 'Name and role',
+    demote: 'Become a caretaker',
     demoteQuestion: 'Stop being an admin?',
     demoteMessage: 'You will see only your assigned patients. Only another admin can undo this.',
     assign: 'Assign patients',

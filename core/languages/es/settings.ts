@@ -8,7 +8,6 @@ export const settings: typeof english = {
   largerTextHint: 'Con más contraste',
   voiceEntry: 'Registro por voz — próximamente',
   facility: { title: 'Centro', edit: 'Nombre y zona horaria' },
-  account: 'Cuenta',
   about: {
     title: 'Acerca de',
     version: '{{product}} {{version}}',
@@ -48,6 +47,7 @@ export const settings: typeof english = {
     inviteHint: 'Se une al iniciar sesión con esta dirección. Avísele, porque no se envía ningún mensaje.',
     invited: '{{name}} ya puede iniciar sesión',
     edit: 'Nombre y función',
+    demote: 'Pasar a cuidador',
     demoteQuestion: '¿Dejar de ser administrador?',
     demoteMessage: 'Solo verá a sus pacientes asignados. Solo otro administrador puede deshacerlo.',
     assign: 'Asignar pacientes',

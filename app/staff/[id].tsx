@@ -1,0 +1,1 @@
+export { ColleagueScreen as default } from '../../components/staff/ColleagueScreen';

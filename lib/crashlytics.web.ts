@@ -1,0 +1,2 @@
+/** Crashlytics has no browser version. */
+export const sendToCrashlytics = (_error: unknown): void => undefined;
