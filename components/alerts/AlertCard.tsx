@@ -30,8 +30,8 @@ export const AlertCard = memo(function AlertCard({ alert, now }: { alert: Alert;
           {status === 'resolved' ? wording.moment(createdAt, now) : wording.age(createdAt, now)}
         </Text>
       </View>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-0.5">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-40 gap-0.5">
           <Text size="lead" bold numberOfLines={2}>
             {patient?.name ?? room}
           </Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Alert } from '../../core/alerts/schema';
-import { factsOf, kindOf } from '../../core/alerts/wording';
+import { factsOf } from '../../core/alerts/wording';
 import type { Wording } from '../../core/languages/wording';
 import type { Patient } from '../../core/patients/schema';
 import type { Instant } from '../../core/time/instants';
@@ -47,7 +47,7 @@ export function AlertSummary({ alert, patient }: { alert: Alert; patient?: Patie
         <ReadingValue reading={facts.reading} size="hero" />
       ) : (
         <Text size={isBare ? 'figure' : 'lead'} bold>
-          {isBare ? kindOf(alert, wording) : factsOf(alert, wording, now)}
+          {isBare ? wording.t('common.room', { room: alert.room }) : factsOf(alert, wording, now)}
         </Text>
       )}
       <View className="gap-0.5">

@@ -27,8 +27,8 @@ const SENDING_TIME = 3 * SECOND;
 class Watch {
   private readonly notifier: Notifier;
   private readonly warnings = new ShiftWarnings();
-  private readonly startedAt = now();
   private readonly stops: (() => void)[] = [];
+  private lastContact = now();
   private shiftEndsAt: Instant | null = null;
   private reviewed: Alert[] | null = null;
   private sendingTimer?: ReturnType<typeof setTimeout>;
@@ -76,6 +76,7 @@ class Watch {
   }
 
   private noteContact = (): void => {
+    this.lastContact = now();
     this.reviewShift();
     if (this.registered) return;
     this.registered = true;
@@ -91,10 +92,9 @@ class Watch {
   };
 
   private reviewShift(): void {
-    const { staff, currentAt } = this.workspace;
+    const { staff } = this.workspace;
     this.shiftEndsAt = staff && isOnShift(staff, now()) ? staff.shiftEndsAt : null;
-    const contact = currentAt.getState();
-    this.warnings.update(this.shiftEndsAt, contact && contact > this.startedAt ? contact : this.startedAt);
+    this.warnings.update(this.shiftEndsAt, this.lastContact);
     listenUntil(this.shiftEndsAt).catch(reportFault);
   }
 

@@ -135,7 +135,7 @@ export const alerts: typeof english = {
     off: 'Fuera de turno',
     until: 'Hasta: {{moment}}',
     offDetail: 'Solo le llegan las alertas de sus pacientes',
-    start: 'Iniciar turno',
+    start: 'Iniciar',
     extend: 'Ampliar',
     started: 'Está de turno',
     ended: 'Su turno ha terminado',
