@@ -49,11 +49,13 @@ function Fold({ title, size, detail, missed, open, onPress }: FoldProps): ReactN
 interface AgendaRowProps {
   item: AgendaItem;
   now: Instant;
+  /** Patients whose marks have not loaded. Their doses get no status, since "Due" could be false. */
+  unknownIds: ReadonlySet<string>;
   onToggle: (key: string) => void;
   onDose: (dose: DoseChoice) => void;
 }
 
-function PatientDoses({ item, now, onDose }: AgendaRowProps & { item: { kind: 'doses' } }): ReactNode {
+function PatientDoses({ item, now, unknownIds, onDose }: AgendaRowProps & { item: { kind: 'doses' } }): ReactNode {
   const wording = useWording();
   const { patient, doses } = item;
   const hasLookAlike = useLookAlikes().has(patient.id);
@@ -73,7 +75,7 @@ function PatientDoses({ item, now, onDose }: AgendaRowProps & { item: { kind: 'd
           <Row
             title={capitalised(dose.order.name)}
             detail={dose.order.dose}
-            trailing={<DoseTag dose={dose} now={now} />}
+            trailing={!unknownIds.has(patient.id) && <DoseTag dose={dose} now={now} />}
             onPress={() => onDose({ medicationId: dose.order.id, dueAt: dose.dueAt })}
           >
             {!dose.mark && openConflicts(dose.order).length > 0 && <AllergyFlag order={dose.order} />}

@@ -23,6 +23,7 @@ import {
 import { DoseSheet, type DoseChoice } from '../medicines/DoseSheet';
 import { InexactRemindersWarning } from '../medicines/ReminderSettings';
 import { useAllCare } from '../medicines/useAllCare';
+import { useLasting } from '../offline/useLasting';
 import { AgendaRow } from './AgendaRow';
 import { DAYS_IN, useAgenda, type AgendaView } from './useAgenda';
 
@@ -40,9 +41,10 @@ function AgendaList({ view, now, onChange, onDose }: AgendaListProps): ReactNode
   const { t } = useWording();
   const care = useAllCare();
   const items = useAgenda(care, view, now);
+  const unknown = care.unknownIds.size;
+  const lacksMarks = useLasting(unknown > 0);
   if (care.status !== 'ready') return <Loaded query={{ ...care, data: null }}>{() => null}</Loaded>;
 
-  const unknown = care.unknownIds.size;
   const searchable = care.records.patients.length >= SEARCH_FROM_PATIENTS;
   return (
     <>
@@ -61,6 +63,7 @@ function AgendaList({ view, now, onChange, onDose }: AgendaListProps): ReactNode
         renderItem={({ item }) => (
           <AgendaRow
             item={item}
+            unknownIds={care.unknownIds}
             now={now}
             onDose={onDose}
             onToggle={(key) => onChange({ toggled: toggled(view.toggled, key) })}
@@ -70,9 +73,7 @@ function AgendaList({ view, now, onChange, onDose }: AgendaListProps): ReactNode
         ListHeaderComponent={
           <>
             <InexactRemindersWarning />
-            {unknown > 0 && (
-              <Banner tone="warning" message={t('medicines.schedule.marksUnknown', { count: unknown })} />
-            )}
+            {lacksMarks && <Banner tone="warning" message={t('medicines.schedule.marksUnknown', { count: unknown })} />}
           </>
         }
         ListEmptyComponent={

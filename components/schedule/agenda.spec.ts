@@ -15,7 +15,9 @@ function rows({ given = 5, span = 'day', toggled = [] }: any) {
   const doses = listDoses({ patients, orders, marks }, period, { timeZone: 'UTC' }, now);
   const frame = { patients, from: period.from, timeZone: 'UTC', span, toggled, now: span === 'day' ? now : undefined };
   return agendaOf({ ...frame, doses, occurrences: [visit] })
-    .map((item) => (item.kind === 'doses' ? item.patient.id : item.kind === 'slot' ? item.dueAt.slice(11, 16) : item.kind))
+    .map((item) =>
+      item.kind === 'doses' ? item.patient.id : item.kind === 'slot' ? item.dueAt.slice(11, 16) : item.kind,
+    )
     .join(' ');
 }
 
@@ -31,6 +33,8 @@ describe('the agenda', () => {
   });
 
   it('shows a week by day, opening a time on request', () => {
-    expect(rows({ span: 'week', toggled: [inMay(7, '08:00')] })).toBe('day 08:00 event 18:00 day 08:00 a b c d e 18:00');
+    expect(rows({ span: 'week', toggled: [inMay(7, '08:00')] })).toBe(
+      'day 08:00 event 18:00 day 08:00 a b c d e 18:00',
+    );
   });
 });
