@@ -8,7 +8,7 @@ import type { Limits } from '../../core/vitals/limits';
 import { statusOf } from '../../core/vitals/status';
 import { now } from '../../lib/clock';
 import { useWording } from '../../lib/wording';
-import { Divider, GroupTitle, Icon, List, Sheet, Tag, Text, type IconName } from '../kit';
+import { GroupTitle, Icon, List, Sheet, Tag, Text, type IconName } from '../kit';
 import { usePatientLine } from '../patients/usePatientLine';
 import { StatusTag } from '../vitals/StatusTag';
 import type { InsightSheetProps } from './MarkDoneSheet';
@@ -35,7 +35,7 @@ function EvidenceRow({ record, limits }: { record: Evidence; limits: Limits }): 
     reading?.context && t(`vitals.context.${reading.context}`),
   ];
   return (
-    <View className="flex-row items-center gap-3 py-2.5">
+    <View className="flex-row items-center gap-3 px-1">
       <Icon name={ICONS[record.type === 'reading' ? record.reading.metric : record.type]} color="muted" />
       <View className="flex-1">
         <Text bold>{describeEvidence(record, wording)}</Text>
@@ -63,11 +63,9 @@ export function EvidenceSheet({ patient, insight, onClose }: InsightSheetProps):
     >
       <List
         data={records}
-        contentContainerClassName="px-5 py-3"
-        ItemSeparatorComponent={Divider}
         renderItem={({ item }) => <EvidenceRow record={item} limits={patient.limits} />}
         ListHeaderComponent={
-          <View className="gap-3 pb-1">
+          <View className="gap-3 px-1">
             {!insight.done && (
               <Tag tone={URGENCY_TONES[insight.urgency]} label={t(`insights.urgency.${insight.urgency}`)} />
             )}
@@ -81,7 +79,7 @@ export function EvidenceSheet({ patient, insight, onClose }: InsightSheetProps):
           </View>
         }
         ListFooterComponent={
-          <Text size="caption" color="muted" className="pt-4">
+          <Text size="caption" color="muted" className="px-1 pt-2">
             {t('insights.disclaimer')}
           </Text>
         }

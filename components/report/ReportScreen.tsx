@@ -1,17 +1,16 @@
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Patient } from '../../core/patients/schema';
-import { acceptDates, lastDays } from '../../core/report/compile';
+import { acceptDates, lastDates } from '../../core/report/compile';
 import { readingsCsv } from '../../core/report/csv';
 import { reportHtml } from '../../core/report/document';
 import type { Report, ReportDates } from '../../core/report/schema';
 import { describeDates, describeGaps, fileNameOf } from '../../core/report/wording';
-import { dateIn } from '../../core/time/zones';
 import { useRecord, useRecords } from '../../lib/cache';
-import { useNow } from '../../lib/clock';
 import { print, shareCsv, sharePdf } from '../../lib/report/output';
 import { useReportMaker, type ReportMaker } from '../../lib/report/useReportMaker';
 import { PALETTES } from '../../lib/theme/tokens';
+import { useToday } from '../../lib/today';
 import { useWording } from '../../lib/wording';
 import {
   Banner,
@@ -43,9 +42,9 @@ type Output = (report: Report) => Promise<void> | undefined;
 function ReportForm({ patient, maker }: { patient: Patient; maker: ReportMaker }): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const today = dateIn(useNow(), wording.facility.timeZone);
+  const today = useToday();
   const datesOf = ({ days, ...typed }: Choice): ReportDates =>
-    days === 'other' ? typed : lastDays(Number(days), today);
+    days === 'other' ? typed : lastDates(Number(days), today);
 
   const html = (report: Report): string => reportHtml(report, wording, PALETTES.light);
   const toPrinter: Output = (report) => print(html(report));
@@ -54,7 +53,7 @@ function ReportForm({ patient, maker }: { patient: Patient; maker: ReportMaker }
   const chosenOutput = useRef<Output>(null);
 
   const form = useForm<Choice>({
-    initial: { days: '14', ...lastDays(14, today) },
+    initial: { days: '14', ...lastDates(14, today) },
     onSubmit: async (choice) => chosenOutput.current?.(await maker.make(acceptDates(datesOf(choice), today))),
   });
 

@@ -10,7 +10,7 @@ import { LONGEST_REPORT_DAYS, type PeriodRecords, type Report, type ReportDates 
 
 const daysIn = ({ first, last }: ReportDates): number => (Date.parse(last) - Date.parse(first)) / DAY + 1;
 
-export const lastDays = (days: number, today: CalendarDate): ReportDates => ({
+export const lastDates = (days: number, today: CalendarDate): ReportDates => ({
   first: addDays(today, 1 - days),
   last: today,
 });

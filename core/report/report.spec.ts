@@ -15,7 +15,7 @@ import {
 } from '../../tests/support/insights';
 import { COLORS, NO_RECORDS, reportOf } from '../../tests/support/report';
 import { wordingFor } from '../languages/wording';
-import { acceptDates, lastDays } from './compile';
+import { acceptDates, lastDates } from './compile';
 import { readingsCsv } from './csv';
 import { reportHtml } from './document';
 import { fileNameOf } from './wording';
@@ -55,7 +55,7 @@ describe('the first page', () => {
 
   it('says what is missing without the server, and does not count unknown doses as missed', () => {
     const held = { ...contents, doseMark: marks.slice(-14) };
-    const [page, , logbook] = pagesOf(htmlOf(held, { ...lastDays(30, dateOn(0)), fetched: null }));
+    const [page, , logbook] = pagesOf(htmlOf(held, { ...lastDates(30, dateOn(0)), fetched: null }));
     expect(page).toContain('The period is incomplete: readings before 2 Feb 2027 may be missing');
     expect(page).toContain('93% (13/14)');
     expect(logbook.match(/Missed/g)).toHaveLength(1);

@@ -46,8 +46,8 @@ svg { display: block; width: 100%; }
 svg text { font-size: 10px; fill: ${color.muted}; }
 svg .grid { stroke: ${color.line}; }
 svg .band { fill: ${color.inRangeSoft}; }
-svg .link { stroke: ${color.muted}; fill: none; }
-svg circle { fill: ${color.inRange}; }
-svg circle.low { fill: ${color.low}; }
-svg circle.high { fill: ${color.high}; }
+svg polyline { stroke: ${color.muted}; stroke-width: 0.6; fill: none; }
+svg .mark { fill: ${color.inRange}; }
+svg .mark.low { fill: ${color.low}; }
+svg .mark.high { fill: ${color.high}; }
 `);

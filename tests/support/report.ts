@@ -1,4 +1,4 @@
-import { compileReport, lastDays } from '../../core/report/compile';
+import { compileReport, lastDates } from '../../core/report/compile';
 import { PALETTES } from '../../lib/theme/tokens';
 import { careRecord, CONVENTIONS, dateOn, NOW } from './insights';
 
@@ -10,7 +10,7 @@ export function reportOf(contents, sources: any = {}) {
   const record = careRecord(contents);
   return compileReport({
     ...record,
-    ...lastDays(14, dateOn(0)),
+    ...lastDates(14, dateOn(0)),
     facility: { ...CONVENTIONS, name: 'Test Home' },
     allergies: [],
     fetched: NO_RECORDS,
