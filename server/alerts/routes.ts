@@ -17,12 +17,14 @@ const pages = newestFirst('createdAt', 200);
 const UNRESOLVED: AlertStatus[] = ['open', 'acknowledged'];
 
 export const alertRoutes: Route[] = [
-  // Resolved alerts are asked for apart, so that they come in the index's order and their years are never sorted.
+  // Each query is shaped to follow an index in order, so that years of resolved alerts are neither sorted nor read.
   onRequest(calls.listAlerts, async ({ gate, query: { status, patientId, after } }) => {
     const having = (statuses: AlertStatus[]): Promise<Alert[]> =>
       gate.list('alert', (all) => {
-        const query = patientId ? all.where('patientId', '=', patientId) : all;
-        return pages.select(query.where('status', 'in', statuses), after);
+        const page = pages.select(patientId ? all.where('patientId', '=', patientId) : all, after);
+        // Named as an exclusion, the status no longer draws SQLite from the patient's index to the facility's.
+        if (patientId && statuses.includes('resolved')) return page.where('status', 'not in', UNRESOLVED);
+        return page.where('status', 'in', statuses);
       });
     if (status) return pages.pageOf(await having(status === 'unresolved' ? UNRESOLVED : [status]));
     const both = [...(await having(UNRESOLVED)), ...(await having(['resolved']))];

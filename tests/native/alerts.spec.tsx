@@ -1,6 +1,8 @@
 import { cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
+// A phone loads the app before anyone signs in, which is when it arranges to start the shift.
+import '../../components/shell/App';
 import { HOUR, MINUTE } from '../../core/time/instants';
 import { request } from '../../lib/api';
 import { signIn, signOut } from '../../lib/session';
