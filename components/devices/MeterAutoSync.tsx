@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import type { Device } from '../../core/devices/schema';
-import { formatReading } from '../../core/vitals/wording';
+import { statusOf } from '../../core/vitals/status';
+import { formatReading, formatStatus } from '../../core/vitals/wording';
 import { useHasAutoSyncMeters, watchForMeters } from '../../lib/bluetooth/autoSync';
 import { useDemoCheck, useRadio, useRadioState } from '../../lib/bluetooth/chosenRadio';
 import type { SyncPlan } from '../../lib/bluetooth/syncPlan';
@@ -24,13 +25,18 @@ export function MeterAutoSync(): ReactNode {
   useDemoCheck();
 
   const announce = useEffectEvent((device: Device, { readings, report: { summary, checkpoint } }: SyncPlan) => {
-    if (checkpoint?.seqKey === device.checkpoint?.seqKey) return;
-    const [only] = readings.length === 1 ? readings : [];
-    const outcome = only ? formatReading(only, wording) : syncHeadline(summary, wording);
-    const name = recordNow('patient', device.patientId)?.name ?? '';
-    showMessage(
-      [wording.t('devices.summary.automatic', { name, outcome }), ...syncRemarks(summary, wording)].join('. '),
-    );
+    const patient = recordNow('patient', device.patientId);
+    if (!patient || checkpoint?.seqKey === device.checkpoint?.seqKey) return;
+    const statuses = readings.map((reading) => statusOf(reading, patient.limits));
+    const [latest, status] = [readings.at(-1), statuses.at(-1)];
+    const outcome =
+      readings.length === 1 && latest && status
+        ? `${formatReading(latest, wording)} · ${formatStatus(status, 'glucose', wording)}`
+        : syncHeadline(summary, wording);
+    const headline = wording.t('devices.summary.automatic', { name: patient.name, outcome });
+    // A tick beside a low would reassure.
+    const failed = statuses.some(({ level }) => level !== 'inRange');
+    showMessage([headline, ...syncRemarks(summary, wording)].join('. '), { failed });
   });
 
   useEffect(() => {

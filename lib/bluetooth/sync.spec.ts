@@ -109,6 +109,14 @@ describe('a sync that cannot go on', () => {
     expect(rig.meter.requests).toEqual([]);
   });
 
+  it('keeps what came before it was cancelled', async () => {
+    const rig = new SyncRig({ records: bloodTests(10), packetMs: 10 });
+    const caretaker = new AbortController();
+    setTimeout(() => caretaker.abort(), 85);
+    expect((await rig.sync(caretaker.signal)).report.summary).toMatchObject({ readings: 3, complete: false });
+    expect(rig.meter.requests).toHaveLength(2);
+  });
+
   it('keeps what came before Bluetooth was switched off, and resumes there', async () => {
     const rig = new SyncRig({ records: bloodTests(10), packetMs: 10 });
     setTimeout(() => rig.radio.setState('off'), 85);

@@ -91,6 +91,9 @@ export const withLink = <Value>(
   retrying(PATIENCE.reconnecting, signal, async () => {
     onProgress({ step: 'connecting' });
     const link = await radio.connect(address);
+    // Closing is the only way to end a read that waits for a PIN nobody types.
+    const hangUp = (): void => void link.close();
+    signal.addEventListener('abort', hangUp);
     try {
       return await retrying(
         PATIENCE.bonding,
@@ -99,6 +102,7 @@ export const withLink = <Value>(
         () => onProgress({ step: 'bonding' }),
       );
     } finally {
+      signal.removeEventListener('abort', hangUp);
       await link.close();
     }
   });

@@ -89,6 +89,7 @@ it('pairs a meter, keeps out the readings of its former user, and then syncs by 
   await screenshot(page, 'devices-first-sync');
   await expectAccessible(page);
   await radio.addMeter({ serial: SERIAL, records });
+  await radio.addMeter({ serial: '9999', records: recentTests([45]) });
   await button(page, 'Only the latest').click();
   await see(page, 'Test Patient’s meter synced: 142 mg/dL');
   await see(page, '2 readings left out as someone else’s');
@@ -96,6 +97,8 @@ it('pairs a meter, keeps out the readings of its former user, and then syncs by 
   await button(page, 'Done').click();
   await see(page, 'Battery 80%');
   await valuesOf(admin, patient).toEqual([96, 142]);
+
+  expect(await page.evaluate(() => simulatedRadio!.meterWith('Simulated / meter / 9999')!.requests)).toEqual([]);
 
   // Another phone, and a meter that has lost the record at which the last sync ended.
   const second = await openNear(admin, { records: records.slice(0, 3) });

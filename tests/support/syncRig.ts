@@ -42,12 +42,12 @@ export class SyncRig {
     this.device = { hwId, checkpoint: null, caughtUpAt: null, lastSync: null, unpairedAt: null } as Device;
   }
 
-  async sync() {
+  async sync(signal = new AbortController().signal) {
     const download = await inFakeTime(
       downloadMeter(this.radio, this.meter.advert, {
         expected: this.device,
         now: () => NOW,
-        signal: new AbortController().signal,
+        signal,
         onProgress: (progress) => this.progress.push(progress),
       }),
     );
