@@ -4,13 +4,28 @@ import { useWording } from '../../lib/wording';
 import { Tag } from '../kit';
 import { useAllergies } from './useAllergies';
 
-/** Never cut short: the allergen that is left off may be the one that matters. */
-export function AllergySummary({ patient }: { patient: Patient }): ReactNode {
+const BRIEF_LENGTH = 28;
+
+interface AllergySummaryProps {
+  patient: Patient;
+  /** For a header that does not scroll: the gravest allergens that fit, and how many more there are. */
+  brief?: boolean;
+}
+
+export function AllergySummary({ patient, brief }: AllergySummaryProps): ReactNode {
   const { t } = useWording();
   const { data: allergies, status } = useAllergies(patient.id);
   if (allergies.length > 0) {
-    const names = allergies.map(({ allergen }) => allergen).join(', ');
-    return <Tag tone="high" label={t('allergies.summary', { names })} />;
+    const all = allergies.map(({ allergen }) => allergen);
+    const shown = all.filter((_name, at) => !brief || at === 0 || all.slice(0, at + 1).join('').length <= BRIEF_LENGTH);
+    const names = shown.join(', ');
+    const more = all.length - shown.length;
+    return (
+      <Tag
+        tone="high"
+        label={more ? t('allergies.summaryAndMore', { names, more }) : t('allergies.summary', { names })}
+      />
+    );
   }
   if (status !== 'ready') return <Tag tone="low" label={t('allergies.notLoaded')} />;
   return patient.noKnownAllergies ? (

@@ -19,10 +19,9 @@ const vocabulary = lazily(() => {
   const spellings = new Set<string>();
   const sounds = new Set<string>();
   const genericSounds = new Set<string>();
-  for (const { phrase, term } of allTerms()) {
-    for (const word of phrase.split(' ')) {
-      const sound = soundOf(word);
-      spellings.add(word);
+  for (const { phrase, sounds: ofPhrase, term } of allTerms()) {
+    for (const word of phrase.split(' ')) spellings.add(word);
+    for (const sound of ofPhrase) {
       sounds.add(sound);
       if (!term.isBrand) genericSounds.add(sound);
     }

@@ -28,7 +28,7 @@ function named(names: string[], brands: string[], meaning: Partial<Meaning>): Te
 }
 
 /** Every name and word that the catalogue knows, with its phrase as `phraseOf` writes it. */
-export const allTerms = lazily((): { phrase: string; term: Term }[] =>
+export const allTerms = lazily((): { phrase: string; sounds: string[]; term: Term }[] =>
   [
     ...[...INGREDIENTS, ...OTHER_ALLERGENS].flatMap(({ name, names = [], brands = [] }) =>
       named([name, ...names], brands, { ingredients: [name] }),
@@ -42,16 +42,19 @@ export const allTerms = lazily((): { phrase: string; term: Term }[] =>
     ...words.noAllergy.map((word) => term('noAllergy', word)),
     ...[...words.salts, ...words.forms, ...words.directions, ...words.grammar].map((word) => term('filler', word)),
     ...words.symptoms.map((word) => term('symptom', word)),
-  ].map((entry) => ({ phrase: phraseOf(entry.spelling), term: entry })),
+  ].map((entry) => {
+    const phrase = phraseOf(entry.spelling);
+    return { phrase, sounds: phrase.split(' ').map(soundOf), term: entry };
+  }),
 );
 
 const index = lazily(() => {
   const byPhrase = new Map<string, Term>();
   const bySound = new Map<string, Term>();
   // In reverse, so that where two sound alike the earlier one stays: a medicine before a class or a filler.
-  for (const { phrase, term: entry } of [...allTerms()].reverse()) {
+  for (const { phrase, sounds, term: entry } of [...allTerms()].reverse()) {
     byPhrase.set(phrase, entry);
-    bySound.set(phrase.split(' ').map(soundOf).join(' '), entry);
+    bySound.set(sounds.join(' '), entry);
   }
   return { byPhrase, bySound };
 });

@@ -25,10 +25,13 @@ export function wordsOf(text: string): Word[] {
   return words;
 }
 
+/** Most names are one plain word, which takes the short way while the index is built. */
 export const phraseOf = (text: string): string =>
-  wordsOf(text)
-    .map((word) => word.text)
-    .join(' ');
+  /^[A-Za-z]+$/.test(text)
+    ? text.toLowerCase()
+    : wordsOf(text)
+        .map((word) => word.text)
+        .join(' ');
 
 export const isNumber = (word: string): boolean => /^\d/.test(word);
 

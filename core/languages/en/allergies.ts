@@ -46,6 +46,7 @@ export const allergies = {
   removeMessage: 'Medicines will no longer be checked against it. The record keeps who deleted it, and why.',
   removed: 'Allergy deleted',
   summary: 'Allergies: {{names}}',
+  summaryAndMore: 'Allergies: {{names}} +{{more}} more',
   noneKnown: 'No known allergies',
   noneKnownHelp: 'Someone asked, and there were none. Add one as soon as you learn of it.',
   noneRecorded: 'No allergies recorded',

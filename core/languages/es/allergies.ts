@@ -49,6 +49,7 @@ export const allergies: typeof english = {
     'Los medicamentos dejarán de comprobarse frente a ella. Quedará registrado quién la eliminó y por qué.',
   removed: 'Alergia eliminada',
   summary: 'Alergias: {{names}}',
+  summaryAndMore: 'Alergias: {{names}} +{{more}} más',
   noneKnown: 'Sin alergias conocidas',
   noneKnownHelp: 'Alguien preguntó y no había ninguna. Añádala en cuanto sepa de alguna.',
   noneRecorded: 'Alergias sin registrar',
