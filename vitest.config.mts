@@ -29,6 +29,7 @@ export default defineConfig({
           expect: { poll: { timeout: 15_000 } },
         },
       },
+      { test: { name: 'package', include: ['tests/package/*.spec.ts'], testTimeout: 1_800_000 } },
     ],
   },
 });
