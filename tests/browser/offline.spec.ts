@@ -2,7 +2,7 @@ import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { DAY, elapsed, HOUR, MINUTE } from '../../core/time/instants';
 import { button, expectAccessible, field, gone, openApp, screenshot, see, tab, text } from '../support/browser';
 import { eventually, type TestClient } from '../support/client';
-import { MemoryDisk, openDevice } from '../support/offlineDevice';
+import { leaveEntries } from '../support/offlineDevice';
 import { enterReading, goOffline, goOnline, saveReading, storedKeys } from '../support/offlineSteps';
 import { startTestServer, TEST_CODE, type TestServer } from '../support/server';
 
@@ -199,23 +199,16 @@ it("does not let two tabs lose each other's entries, and signs both out together
 });
 
 it('drains 1,000 entries in order, with progress', async () => {
-  const disk = new MemoryDisk();
-  const device = await openDevice(admin, { disk });
-  device.sender.stop();
-  for (let room = 1; room <= 100; room++) {
-    const readings = Array.from({ length: 9 }, () => ({ body: admin.reading(patient, 120) as any }));
-    await device.writer.saveAll('addReading', readings);
-    await device.save('editPatient', { id: patient.id, current: patient, body: { room: `${room}` } });
-  }
-  await device.close();
-
   const page = await openApp(server, admin);
   await goOffline(page);
-  const entries = [...disk.values].filter(([key]) => key.startsWith('outbox/'));
-  await page.evaluate((pairs) => pairs.forEach(([key, value]) => localStorage.setItem(key, value)), entries);
-  await page.reload();
+  await leaveEntries(page, admin, async (device) => {
+    for (let room = 1; room <= 100; room++) {
+      const readings = Array.from({ length: 9 }, () => ({ body: admin.reading(patient, 120) as any }));
+      await device.writer.saveAll('addReading', readings);
+      await device.save('editPatient', { id: patient.id, body: { room: `${room}` } });
+    }
+  });
   await see(page, '1000 entries waiting to send');
-  await page.waitForTimeout(1500);
 
   const { events, socket } = await admin.listen();
   let resume = () => {};

@@ -1,5 +1,6 @@
 import mitt from 'mitt';
 import { randomUUID } from 'node:crypto';
+import type { Page } from 'playwright-core';
 import WebSocket from 'ws';
 import { createClient } from '../../lib/api/client';
 import { ServerClock } from '../../lib/api/serverClock';
@@ -7,7 +8,7 @@ import { Workspace, type Platform } from '../../lib/session/workspace';
 import { cipher } from '../../lib/storage/cipher.web';
 import { tabs } from '../../lib/storage/tabs';
 import { Vault, type KeyValueStore } from '../../lib/storage/vault';
-import type { TestClient } from './client';
+import { eventually, type TestClient } from './client';
 
 /** AsyncStorage as Android has it: a limit on the whole, and writes that happen all or not at all. */
 export class MemoryDisk implements KeyValueStore {
@@ -76,3 +77,16 @@ export async function openDevice(who: TestClient, options: Options = {}) {
 }
 
 export type TestDevice = Awaited<ReturnType<typeof openDevice>>;
+
+/** Puts entries into a page's outbox, as if it had made them earlier and never sent them, and reloads it. */
+export async function leaveEntries(page: Page, who: TestClient, enter: (device: TestDevice) => Promise<unknown>) {
+  const disk = new MemoryDisk();
+  const device = await openDevice(who, { disk });
+  device.sender.stop();
+  await eventually(() => device.refresher.upToDate);
+  await enter(device);
+  await device.close();
+  const entries = [...disk.values].filter(([key]) => key.startsWith('outbox/'));
+  await page.evaluate((pairs) => pairs.forEach(([key, value]) => localStorage.setItem(key, value)), entries);
+  await page.reload();
+}
