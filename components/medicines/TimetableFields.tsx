@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_TIMES } from '../../core/medicines/schema';
-import { weekdayName } from '../../core/medicines/wording';
+import { WEEK_FROM_MONDAY } from '../../core/time/zones';
 import { useWording } from '../../lib/wording';
 import { Button, Chips, IconButton, MultiChips, TextField, TimeField, type Form } from '../kit';
 import { USUAL_TIMES, type OrderValues } from './orderForm';
 
 const PATTERNS = ['daily', 'someDays', 'asNeeded'] as const;
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 function Times({ form }: { form: Form<OrderValues> }): ReactNode {
   const { t } = useWording();
@@ -67,7 +66,7 @@ export function TimetableFields({ form }: { form: Form<OrderValues> }): ReactNod
       {pattern === 'someDays' && (
         <MultiChips
           label={t('medicines.form.weekdays')}
-          options={WEEKDAYS.map((weekday) => ({ value: `${weekday}`, label: weekdayName(weekday, wording) }))}
+          options={WEEK_FROM_MONDAY.map((weekday) => ({ value: `${weekday}`, label: wording.weekday(weekday) }))}
           {...form.field('weekdays')}
         />
       )}

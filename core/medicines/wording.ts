@@ -1,12 +1,8 @@
 import { isInsulin } from '../drugs/medicine';
 import type { Wording } from '../languages/wording';
 import type { Instant } from '../time/instants';
-import { addDays, dateIn } from '../time/zones';
+import { dateIn, WEEK_FROM_MONDAY } from '../time/zones';
 import type { DoseMark, Medication } from './schema';
-
-const A_SUNDAY = '2023-01-01';
-
-export const weekdayName = (weekday: number, { date }: Wording): string => date(addDays(A_SUNDAY, weekday), 'weekday');
 
 /** "08:00, 20:00", "08:00 · Mon, Thu" or "As needed · 4 h apart · at most 3 in 24 h". */
 export function describeSchedule(
@@ -19,7 +15,9 @@ export function describeSchedule(
       maximum: asNeeded.maxPerDay,
     });
   }
-  const days = weekdays?.map((weekday) => weekdayName(weekday, wording)).join(', ');
+  const days = WEEK_FROM_MONDAY.filter((day) => weekdays?.includes(day))
+    .map((day) => wording.weekday(day))
+    .join(', ');
   return days ? `${times.join(', ')} · ${days}` : times.join(', ');
 }
 

@@ -33,7 +33,7 @@ export class ReminderKeeper {
         ...describeReminder(reminder, wording),
         id: idOf(reminder.dueAt),
         channel: 'reminders' as const,
-        url: '/schedule',
+        url: `/schedule?reminder=${Date.parse(reminder.dueAt)}`,
         at: reminder.dueAt,
       })),
     ];

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
-import { button, CRAMPED, expectAccessible, field, gone, openApp, screenshot, see, tab } from '../support/browser';
+import { button, CRAMPED, expectAccessible, field, openApp, screenshot, see, tab } from '../support/browser';
 import type { TestClient } from '../support/client';
 import { inMay, orderBody } from '../support/medicines';
 import { startTestServer, type TestServer } from '../support/server';
@@ -200,17 +200,19 @@ it('takes a reason for an as-needed dose inside its gap', async () => {
   expect(await admin.alerts()).toEqual([]);
 });
 
-it('reminds in the page at the due time, naming only the room, until the dose is marked', async () => {
+it('reminds in the page at the due time, and leads to today’s doses', async () => {
   await order();
   await server.moveClock('2031-05-06T07:59:00Z');
   const page = await openSchedule({ prepare: (blank) => blank.clock.install() });
   await button(page, /Metformin.*Later/).waitFor();
+  await button(page, 'Next day').click();
   await server.moveClock(60_000);
   await page.clock.runFor(60_000);
   await see(page, '1 dose due at 08:00');
-  await button(page, /^Metformin/).click();
+  await button(page, 'View').click();
+  await button(page, /^Metformin.*Due/).click();
   await button(page, 'Given').click();
-  await gone(page, '1 dose due at 08:00');
+  await expect.poll(marks).toMatchObject([{ dueAt: inMay(6, '08:00') }]);
 });
 
 it('shows the demo’s day, week and medicines, also when cramped', async () => {
@@ -226,6 +228,7 @@ it('shows the demo’s day, week and medicines, also when cramped', async () => 
     await button(page, /^Metformin/)
       .first()
       .waitFor();
+    await see(page, /^(Earlier today|Hoy, más temprano)$/);
     await screenshot(page, `schedule-day-${name}`);
     await expectAccessible(page);
     await button(page, /^Insulin glargine/)
