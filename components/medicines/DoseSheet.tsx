@@ -18,7 +18,7 @@ import { useWording } from '../../lib/wording';
 import { AllergySummary } from '../allergies/AllergySummary';
 import { Banner, Button, confirm, MomentField, Sheet, showMessage, Text, TextField, useForm } from '../kit';
 import { usePatientLine } from '../patients/usePatientLine';
-import { concernsAbout, describeLimitsPassed } from './doseConcerns';
+import { concernsAbout, describeLimitsPassed, type Concern } from './doseConcerns';
 import { DoseFacts, OldDataWarning } from './DoseFacts';
 import { DoseTag } from './DoseTag';
 import { MarkButtons } from './MarkButtons';
@@ -57,7 +57,7 @@ function MarkForm({ patient, medication, dueAt, onClose }: MarkFormProps): React
   const given = timesGiven(order.seriesId, care.records.marks);
   const alreadyGiven = given.some((mark) => mark.dueAt === dueAt);
   const canMark = !(order.asNeeded && dueAt);
-  const concerns = canMark ? concernsAbout({ patient, order, dueAt, now }, wording) : [];
+  const concernsAt = (at: Instant): Concern[] => concernsAbout({ patient, order, dueAt, at, now }, wording);
   const insulin = isInsulin(order);
 
   const form = useForm({
@@ -72,7 +72,10 @@ function MarkForm({ patient, medication, dueAt, onClose }: MarkFormProps): React
       const passesLimit = isGiven && describeLimitsPassed(order, given, at, wording) !== null;
       if (passesLimit && !limitReason.trim()) throw new Refusal('limit_needs_reason', { field: 'limitReason' });
 
-      const doubts = [...(alreadyGiven ? [t('medicines.concerns.again')] : []), ...concerns.map((one) => one.message)];
+      const doubts = [
+        ...(alreadyGiven ? [t('medicines.concerns.again')] : []),
+        ...concernsAt(at).map((one) => one.message),
+      ];
       const question = { title: t('medicines.sheet.confirmGiven'), confirmLabel: t('medicines.sheet.recordGiven') };
       if (isGiven && doubts.length > 0 && !(await confirm({ ...question, message: doubts.join('\n\n') }))) return false;
 
@@ -113,7 +116,7 @@ function MarkForm({ patient, medication, dueAt, onClose }: MarkFormProps): React
           {dose && care.marksStatus === 'ready' && <DoseTag dose={dose} now={now} />}
         </View>
       </View>
-      {isOpen && concerns.map((concern) => <Banner key={concern.message} {...concern} />)}
+      {isOpen && concernsAt(at).map((concern) => <Banner key={concern.message} {...concern} />)}
       {isOpen && <OldDataWarning care={care} now={now} />}
       {limitsPassed && (
         <>

@@ -19,6 +19,7 @@ import { WaitingMark } from '../offline/WaitingMark';
 import { DoseSheet, type DoseChoice } from './DoseSheet';
 import { DoseTag } from './DoseTag';
 import { HistoryStrip } from './HistoryStrip';
+import { MarksUnknown } from './MarksUnknown';
 import { useCare, useStaffName } from './useCare';
 import { useOrderCheck } from './useOrderCheck';
 
@@ -32,7 +33,8 @@ export function MedicineScreen({ patient, medication }: { patient: Patient; medi
   const now = useNow();
   const patientLine = usePatientLine(patient);
   const staffName = useStaffName();
-  const { records, marksStatus } = useCare(patient);
+  const care = useCare(patient);
+  const { records, marksStatus } = care;
   const [asking, setAsking] = useState<'stop' | 'override' | null>(null);
   const [marking, setMarking] = useState<DoseChoice | null>(null);
   const [showsAll, setShowsAll] = useState(false);
@@ -113,6 +115,7 @@ export function MedicineScreen({ patient, medication }: { patient: Patient; medi
         </View>
         {history && <HistoryStrip history={history} asNeeded={Boolean(order.asNeeded)} />}
       </Card>
+      <MarksUnknown care={care} />
       {doses.length > 0 && (
         <Section title={t('medicines.dosesOfDays', { days: HISTORY_DAYS })}>
           <RowGroup>

@@ -9,6 +9,7 @@ import { useNow } from '../../lib/clock';
 import { useWording } from '../../lib/wording';
 import { AddButton, Banner, Button, EmptyState, Loaded, Row, RowGroup, ScrollBody, Section } from '../kit';
 import { DoseSheet, type DoseChoice } from './DoseSheet';
+import { MarksUnknown } from './MarksUnknown';
 import { MedicineCard } from './MedicineCard';
 import { useCare } from './useCare';
 
@@ -16,7 +17,8 @@ export function MedsTab({ patient }: { patient: Patient }): ReactNode {
   const wording = useWording();
   const { t, facility } = wording;
   const now = useNow();
-  const { records, ordersStatus, marksStatus, retry } = useCare(patient);
+  const care = useCare(patient);
+  const { records, ordersStatus, marksStatus, retry } = care;
   const [marking, setMarking] = useState<DoseChoice | null>(null);
   if (ordersStatus !== 'ready')
     return <Loaded query={{ data: null, status: ordersStatus, retry }}>{() => null}</Loaded>;
@@ -30,13 +32,7 @@ export function MedsTab({ patient }: { patient: Patient }): ReactNode {
     <View className="flex-1">
       <ScrollBody>
         {patient.away && current.length > 0 && <Banner message={t('medicines.pausedWhileAway')} />}
-        {marksStatus === 'failed' && (
-          <Banner
-            tone="warning"
-            message={t('medicines.marksUnknown')}
-            action={{ label: t('common.retry'), onPress: retry }}
-          />
-        )}
+        <MarksUnknown care={care} />
         {current.length === 0 && (
           <EmptyState
             icon="medkit-outline"

@@ -36,6 +36,7 @@ import {
   useLeaveGuard,
 } from '../kit';
 import { usePatientLine } from '../patients/usePatientLine';
+import { MarksUnknown } from './MarksUnknown';
 import { initialValues, prescriptionOf, timetableOf, type OrderValues } from './orderForm';
 import { TimetableFields } from './TimetableFields';
 import { useCare } from './useCare';
@@ -67,7 +68,8 @@ export function OrderScreen({ patient, former }: { patient: Patient; former?: Me
   const now = useNow();
   const patientLine = usePatientLine(patient);
   const today = dateIn(now, facility.timeZone);
-  const { records } = useCare(patient);
+  const care = useCare(patient);
+  const { records } = care;
   const [id] = useState(newId);
   const [initial] = useState(() => initialValues(today, wording, former));
 
@@ -181,6 +183,7 @@ export function OrderScreen({ patient, former }: { patient: Patient; former?: Me
           message={t('medicines.form.duplicateHint', { name: capitalised(order.name), dose: order.dose })}
         />
       ))}
+      {former && <MarksUnknown care={care} />}
       {former && <Banner message={t('medicines.form.changeHint')} />}
       <Card className="gap-4">
         <TextField

@@ -20,11 +20,13 @@ interface Situation {
   patient: PatientRow;
   order: Medication;
   dueAt?: Instant;
+  /** When it was given, which is now unless another time was typed. */
+  at: Instant;
   now: Instant;
 }
 
 /** Reasons to stop and think before giving. Each is shown on the sheet and asked about on "Given". */
-export function concernsAbout({ patient, order, dueAt, now }: Situation, wording: Wording): Concern[] {
+export function concernsAbout({ patient, order, dueAt, at, now }: Situation, wording: Wording): Concern[] {
   const { t } = wording;
   const { latestGlucose: glucose, limits } = patient;
   const concerns: Concern[] = [];
@@ -36,7 +38,7 @@ export function concernsAbout({ patient, order, dueAt, now }: Situation, wording
   if (order.stoppedAt || (!dueAt && !isCurrent(order, now, wording.facility.timeZone))) {
     concerns.push({ tone: 'warning', message: t('medicines.concerns.stopped') });
   }
-  if (dueAt && elapsed(now, dueAt) > EARLY) {
+  if (dueAt && elapsed(at, dueAt) > EARLY) {
     concerns.push({ tone: 'warning', message: t('medicines.concerns.early', { moment: wording.moment(dueAt, now) }) });
   }
   return concerns;

@@ -34,6 +34,11 @@ describe('a change that brings the next dose forward', () => {
     expect(hastenedDose(anOrder({ weekdays: [4] }), UTC, inMay(7, '12:00'), weekly)).toBe(inMay(8, '08:00'));
   });
 
+  it('is asked about again when a second change would bring back the dose that the first left out', () => {
+    const waived = { ...givenAtEight, order: { ...order, times: ['09:00'], dueFrom: inMay(6, '09:01') } };
+    expect(hastenedDose(at('09:00'), UTC, inMay(6, '08:40'), waived)).toBe(inMay(6, '09:00'));
+  });
+
   it('is not asked about when the gap stays much the same, or nothing was given', () => {
     expect(hastenedDose(at('08:00'), UTC, inMay(6, '08:30'), givenAtEight)).toBeNull();
     expect(hastenedDose(at('07:00'), UTC, inMay(6, '08:30'), givenAtEight)).toBeNull();

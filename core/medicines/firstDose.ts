@@ -43,7 +43,9 @@ export function hastenedDose(
   const upcoming = (from: Instant, table: Timetable): Instant[] =>
     timesWithin({ from, to: after(from, LOOK_AHEAD) }, facility)(table);
   const first = upcoming(now, timetable).find((dueAt) => !isMarked(dueAt, former));
-  const [formerNext] = upcoming(after(last.dueAt, 1), { ...former.order, endDate: null });
+  const formerNext = upcoming(after(last.dueAt, 1), { ...former.order, endDate: null }).find(
+    (dueAt) => dueAt >= former.order.dueFrom,
+  );
   if (!first || first === formerNext) return null;
   const usualGap = formerNext ? elapsed(last.dueAt, formerNext) : (former.order.asNeeded?.minGapHours ?? 0) * HOUR;
   return elapsed(last.at, first) < usualGap * SHARE_OF_USUAL_GAP ? first : null;

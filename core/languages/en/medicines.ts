@@ -104,7 +104,7 @@ export const medicines = {
     allergy: 'This medicine conflicts with a recorded allergy. Ask the physician before giving it.',
     lowGlucose: 'Glucose was low: {{reading}}, {{age}}. Check it again, and ask the nurse or physician before giving.',
     stopped: 'This order has been stopped or changed.',
-    early: 'This dose is not due yet: {{moment}}.',
+    early: 'Over an hour early. This dose is for: {{moment}}.',
     again: 'This dose is already marked as given. A second one raises a double-dose alert.',
     gap: 'Doses must be {{hours}} h apart.',
     maximum: 'The order allows {{maximum}} in 24 hours.',

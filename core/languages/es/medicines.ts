@@ -119,7 +119,7 @@ export const medicines: typeof english = {
     lowGlucose:
       'La glucosa estaba baja: {{reading}}, {{age}}. Mídala de nuevo y consulte a enfermería o al médico antes de dar la dosis.',
     stopped: 'Esta pauta se ha suspendido o cambiado.',
-    early: 'Esta dosis aún no toca: {{moment}}.',
+    early: 'Más de una hora antes. Esta dosis es para: {{moment}}.',
     again: 'Esta dosis ya consta como dada. Una segunda genera una alerta de dosis doble.',
     gap: 'Deben pasar {{hours}} h entre dosis.',
     maximum: 'La pauta permite {{maximum}} en 24 horas.',
