@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Patient } from '../../core/patients/schema';
 import type { Reading } from '../../core/vitals/schema';
 import type { TypedValues } from '../../core/vitals/typed';
@@ -13,13 +13,13 @@ import { contextOptions, metricOptions } from './choices';
 import type { ReadingForm } from './useReadingForm';
 import { ValueFields } from './ValueFields';
 
-/** Below these widths the two pickers would cut their words, so they take a line each. */
-const PICKER_WIDTH = { type: 128, context: 204 };
+/** On a narrower screen the two pickers would cut their words, so the context moves below the digits. */
+const WIDTH_FOR_TWO_PICKERS = 384;
 
 export function ReadingFields({ form, patient }: { form: ReadingForm; patient: Patient }): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const { scale } = useTheme();
+  const sideBySide = useWindowDimensions().width >= WIDTH_FOR_TWO_PICKERS * useTheme().scale;
   const { metric, note } = form.values;
   const [noting, setNoting] = useState(false);
 
@@ -41,24 +41,29 @@ export function ReadingFields({ form, patient }: { form: ReadingForm; patient: P
     fill({ value1: shown(value1), value2: shown(value2) });
   }
 
+  const context = metric === 'glucose' && (
+    <PickerField
+      className={sideBySide ? 'flex-[3]' : ''}
+      label={t('vitals.entry.context')}
+      options={contextOptions(t)}
+      {...form.field('context')}
+    />
+  );
+
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
-        <View className="grow" style={{ flexBasis: PICKER_WIDTH.type * scale }}>
-          <PickerField
-            label={t('vitals.entry.type')}
-            options={metricOptions(t)}
-            value={metric}
-            onChange={chooseMetric}
-          />
-        </View>
-        {metric === 'glucose' && (
-          <View className="grow" style={{ flexBasis: PICKER_WIDTH.context * scale }}>
-            <PickerField label={t('vitals.entry.context')} options={contextOptions(t)} {...form.field('context')} />
-          </View>
-        )}
+      <View className="flex-row gap-3">
+        <PickerField
+          className="flex-[2]"
+          label={t('vitals.entry.type')}
+          options={metricOptions(t)}
+          value={metric}
+          onChange={chooseMetric}
+        />
+        {sideBySide && context}
       </View>
       <ValueFields key={metric} autoFocus form={form} limits={patient.limits} />
+      {!sideBySide && context}
       {metric !== 'glucose' && (
         <InstrumentCapture key={`${metric} capture`} patient={patient} metric={metric} onMeasured={takeMeasured} />
       )}

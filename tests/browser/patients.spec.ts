@@ -105,7 +105,7 @@ it('sorts and searches the list, and points out old values and similar names', a
   await order().toEqual(['Ann', 'José', 'Zoe']);
   await tab(page, 'Attention').click();
   await order().toEqual(['José', 'Zoe', 'Ann']);
-  await see(button(page, /^José/), /reading/i);
+  await see(button(page, /^José/), 'No recent glucose');
 
   await field(page, 'Search by name or room').fill('JOSE');
   await order().toEqual(['José']);
