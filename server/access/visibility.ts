@@ -27,7 +27,9 @@ export const seesPatient = (viewer: Viewer, patient: PatientScope): boolean =>
 
 function roomKindAndTime(viewer: Viewer, alert: Alert): Alert | undefined {
   if (viewer.kind === 'staff' && !alert.recipientIds.includes(viewer.staff.id)) return undefined;
-  return { ...alert, patientId: null, detail: '', facts: null, sourceId: null, note: null, resolution: null };
+  const recipientIds = viewer.kind === 'staff' ? [viewer.staff.id] : [];
+  const hidden = { patientId: null, facts: null, sourceId: null, authorId: null, note: null, resolution: null };
+  return { ...alert, ...hidden, detail: '', recipientIds };
 }
 
 /**
