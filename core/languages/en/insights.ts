@@ -139,7 +139,7 @@ export const insights = {
     },
     fallNear: 'A fall was reported {{when}}, within {{minutes}} min of a reading of {{value}}.',
     pressureAverage: 'The average of {{readings}} readings is {{mean}}. The limits are {{low}} to {{high}}.',
-    pressureLows: '{{lows}} readings under {{limit}} in 14 days. The lowest was {{reading}}.',
+    pressureLows: '{{lows}} readings with either number under {{limit}} in 14 days. The lowest was {{reading}}.',
     weightChange: '{{change}} within 7 days, to {{weight}} on {{date}}. The limit is {{limit}}.',
     weightLoss: 'Down {{percent}}% in {{days}} days, from {{earlier}} to {{latest}}.',
   },

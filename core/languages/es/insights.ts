@@ -153,7 +153,7 @@ export const insights: typeof english = {
     },
     fallNear: 'Se notificó una caída {{when}}, a {{minutes}} min de una lectura de {{value}}.',
     pressureAverage: 'El promedio de {{readings}} lecturas es {{mean}}. Los límites son de {{low}} a {{high}}.',
-    pressureLows: '{{lows}} lecturas por debajo de {{limit}} en 14 días. La más baja fue {{reading}}.',
+    pressureLows: '{{lows}} lecturas con alguna cifra por debajo de {{limit}} en 14 días. La más baja fue {{reading}}.',
     weightChange: '{{change}} en 7 días, hasta {{weight}} el {{date}}. El límite es {{limit}}.',
     weightLoss: 'Bajó un {{percent}} % en {{days}} días, de {{earlier}} a {{latest}}.',
   },
