@@ -19,7 +19,7 @@ class EncodingCompiler extends SqliteQueryCompiler {
   }
 }
 
-/** Builds rows in JavaScript, which takes half the time that the driver does through V8's API. */
+/** Builds rows in JavaScript, which is faster than the driver building them through V8's API. */
 function withFastRows(statement: Sqlite.Statement): SqliteStatement {
   if (!statement.reader) return statement;
   const columns = statement.columns().map(({ name }) => name);
