@@ -52,7 +52,7 @@ async function lastPacket(link: Link, source: Characteristic, signal: AbortSigna
     const onPacket = (bytes: Uint8Array): void => {
       last = bytes;
       clearTimeout(pauseTimer);
-      pauseTimer = setTimeout(resolve, PAUSE_AFTER_LAST);
+      pauseTimer = setTimeout(() => resolve(undefined), PAUSE_AFTER_LAST);
     };
     // Many instruments switch off as soon as they have sent.
     return link.subscribe(source, onPacket, (error) =>

@@ -100,6 +100,9 @@ it('pairs a meter, keeps out the readings of its former user, and then syncs by 
 
   expect(await page.evaluate(() => simulatedRadio!.meterWith('Simulated / meter / 9999')!.requests)).toEqual([]);
 
+  await radio.setState('off');
+  await see(page, 'Bluetooth is off');
+
   // Another phone, and a meter that has lost the record at which the last sync ended.
   const second = await openNear(admin, { records: records.slice(0, 3) });
   await syncNow(second.page, 'numbering restarted');
