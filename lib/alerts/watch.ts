@@ -54,8 +54,10 @@ class Watch {
     });
     this.stops.push(
       () => appState.remove(),
-      // The cache spaces its news with a timer, which a sleeping phone would hold back.
-      pushService.onReceive(this.reviewRecords),
+      // The cache gathers its news with a timer. That suits a flood, but a sleeping phone would hold it back.
+      pushService.onReceive((alerts) => {
+        if (AppState.currentState !== 'active' || alerts.some(({ urgent }) => urgent)) this.reviewRecords();
+      }),
       workspace.subscribe(this.reviewRecords),
       workspace.currentAt.subscribe(this.noteContact),
       workspace.outbox.state.subscribe(() => this.reviewUnsent()),

@@ -72,7 +72,7 @@ export const alerts = {
   timeline: {
     title: 'Timeline',
     raised: 'Raised',
-    raisedBy: 'Raised by an entry of {{name}}',
+    raisedBy: 'Entered by {{name}}',
     sent: 'Sent',
     escalated: 'Unanswered, so sent again',
     received: '{{name}} · received {{time}}',
@@ -146,7 +146,7 @@ export const alerts = {
     groups: { readings: 'Readings outside limits', medicines: 'Doses and allergies', devices: 'Devices and calls' },
     allow: 'Allow browser notifications',
     blockedInBrowser:
-      'Alerts still show in this page. Allow notifications in the browser’s site settings to see them elsewhere.',
+      'This browser blocks notifications, so alerts show only in this page. Allow them in its site settings.',
   },
   station: {
     title: 'Stations',

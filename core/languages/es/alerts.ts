@@ -76,7 +76,7 @@ export const alerts: typeof english = {
   timeline: {
     title: 'Cronología',
     raised: 'Generada',
-    raisedBy: 'Generada por un registro de {{name}}',
+    raisedBy: 'Registrada por {{name}}',
     sent: 'Enviada',
     escalated: 'Sin respuesta, enviada de nuevo',
     received: '{{name}} · recibida a las {{time}}',
@@ -155,7 +155,7 @@ export const alerts: typeof english = {
     },
     allow: 'Permitir las notificaciones del navegador',
     blockedInBrowser:
-      'Las alertas siguen apareciendo en esta página. Permita las notificaciones en los ajustes del sitio para verlas fuera de ella.',
+      'Este navegador bloquea las notificaciones, así que las alertas solo aparecen en esta página. Permítalas en los ajustes del sitio.',
   },
   station: {
     title: 'Puestos',
