@@ -23,4 +23,6 @@ export function maskFor(dialled: string, country?: CountryCode): MaskArray | und
 /** E.164 once the text is a whole number; until then the text itself, which the form refuses. */
 export const storedPhone = (dialled: string, country?: CountryCode): string => toE164(dialled, country) ?? dialled;
 
-export const phoneInWords = (e164: string): string => parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+/** Spaced so that a line never breaks inside it. */
+export const phoneInWords = (e164: string): string =>
+  parsePhoneNumberFromString(e164)?.formatInternational().replaceAll(' ', '\u00a0') ?? e164;

@@ -83,7 +83,7 @@ export function Sheet(sheet: SheetProps): ReactNode {
             {footer && <View className="gap-2 px-5 pt-2">{footer}</View>}
           </View>
         </KeyboardAvoidingView>
-        <Overlays />
+        <Overlays overSheet />
       </ThemeScope>
     </Modal>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../lib/theme';
-import type { ColorName } from '../../lib/theme/tokens';
+import { TYPE_SCALE, type ColorName } from '../../lib/theme/tokens';
 import { Text } from './Text';
 
 export const TONES = {
@@ -46,7 +46,7 @@ export function CountBadge({ count, label }: { count: number; label: string }): 
       aria-label={label}
       className="min-w-6 items-center rounded-full bg-urgent px-1.5 py-0.5"
     >
-      <Text size="caption" color="onUrgent" bold maxFontSizeMultiplier={1.2}>
+      <Text size="caption" color="onUrgent" bold allowFontScaling={false} style={TYPE_SCALE.caption}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>

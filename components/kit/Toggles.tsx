@@ -39,8 +39,8 @@ export function SwitchRow({ label, hint, value, onChange, disabled, className = 
         value={value}
         disabled={disabled}
         onValueChange={onChange}
-        trackColor={{ false: colors.outline, true: colors.primary }}
-        thumbColor={colors.onUrgent}
+        trackColor={{ false: colors.line, true: colors.primary }}
+        thumbColor={value ? colors.onUrgent : colors.outline}
         {...Platform.select({ web: { activeThumbColor: colors.onUrgent, className: 'h-7 w-12' } })}
       />
     </View>

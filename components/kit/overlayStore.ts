@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 import { i18n } from '../../core/languages';
 import { reportFault } from '../../lib/crashReports';
@@ -26,6 +26,7 @@ export const useOverlays = create<OverlayState>(() => ({ question: null, message
 /** Asks in a dialog. Dismissing it answers no. */
 export function confirm(question: Question): Promise<boolean> {
   useOverlays.getState().question?.answer(false);
+  if (Platform.OS === 'ios') Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
       useOverlays.setState({ question: null });

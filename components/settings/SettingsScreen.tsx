@@ -67,9 +67,9 @@ function FacilityRows(): ReactNode {
         {isAdmin && (
           <Row
             icon="archive-outline"
-            title={t('settings.archive.title')}
-            detail={t('settings.archive.summary')}
-            onPress={() => router.push('/archived-patients')}
+            title={t('patients.archive.title')}
+            detail={t('settings.restoreSummary')}
+            onPress={() => router.push('/patients/deleted')}
           />
         )}
         <Row icon="book-outline" title={t('allergies.drugs.lookUp')} onPress={() => router.push('/drugs')} />

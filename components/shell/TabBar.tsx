@@ -28,29 +28,30 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           const label = t(`kit.tabs.${title}`);
           const badged = route === 'alerts' && count > 0;
           return (
-            <Pressable
-              key={route}
-              role="tab"
-              aria-selected={selected}
-              aria-label={badged ? `${label}, ${countInWords}` : label}
-              onPress={() => navigation.navigate(route)}
-              className="min-h-touch shrink grow items-center gap-0.5 py-2 active:opacity-60"
-            >
-              <View
-                className={`h-8 w-14 items-center justify-center rounded-full ${selected ? 'bg-primary-soft' : ''}`}
+            <View key={route} className="shrink grow">
+              <Pressable
+                role="tab"
+                aria-selected={selected}
+                aria-label={badged ? `${label}, ${countInWords}` : label}
+                onPress={() => navigation.navigate(route)}
+                className="min-h-touch items-center gap-0.5 py-2 active:opacity-60"
               >
-                <Icon name={selected ? icon : `${icon}-outline`} color={color} />
-              </View>
-              {/* Five labels fill a small phone, so they keep their size under larger text, as the platforms' own do. */}
-              <Text bold color={color} numberOfLines={1} allowFontScaling={false} style={TYPE_SCALE.caption}>
-                {label}
-              </Text>
+                <View
+                  className={`h-8 w-14 items-center justify-center rounded-full ${selected ? 'bg-primary-soft' : ''}`}
+                >
+                  <Icon name={selected ? icon : `${icon}-outline`} color={color} />
+                </View>
+                {/* Five labels fill a small phone, so they keep their size under larger text, as the platforms' own do. */}
+                <Text bold color={color} numberOfLines={1} allowFontScaling={false} style={TYPE_SCALE.caption}>
+                  {label}
+                </Text>
+              </Pressable>
               {badged && (
-                <View aria-hidden className="absolute left-1/2 top-0.5 ml-1">
+                <View aria-hidden pointerEvents="none" className="absolute left-1/2 top-0.5 ml-1">
                   <CountBadge count={count} label={countInWords} />
                 </View>
               )}
-            </Pressable>
+            </View>
           );
         })}
       </View>

@@ -45,7 +45,7 @@ it('lets an admin change the facility, and asks before dropping what was typed',
 
   const phone = await openApp(server, await admin.addCaretaker(), { path: '/settings' });
   await see(phone, 'Renamed Home');
-  expect(await button(phone, /^(Renamed Home|Staff|Archived)/).count()).toBe(0);
+  expect(await button(phone, /^(Renamed Home|Staff|Deleted)/).count()).toBe(0);
 });
 
 it('changes a password, and gives the next person Patients after a sign-out', async () => {
@@ -84,7 +84,7 @@ it('offers a way back from an unknown page and from a crashed screen', async () 
     route.fulfill({ response: await route.fetch(), json: { items: [null] } }),
   );
   await button(page, 'Settings').click();
-  await button(page, /^Archived patients/).click();
+  await button(page, /^Deleted patients/).click();
   await see(page, 'This screen stopped working');
   await expectAccessible(page);
   await screenshot(page, 'crashed');

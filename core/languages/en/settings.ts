@@ -69,15 +69,7 @@ export const settings = {
     reactivated: '{{name}} can sign in again',
     unknown: 'There is no such colleague',
   },
-  archive: {
-    title: 'Archived patients',
-    summary: 'Restore a patient with their history',
-    empty: 'No archived patients',
-    emptyMessage: 'A deleted patient is kept here, and can be restored.',
-    restore: 'Restore',
-    restoreThis: 'Restore {{name}}',
-    restored: '{{name}} is back in Patients',
-  },
+  restoreSummary: 'Restore a patient with their history',
   errors: {
     calling_unavailable: 'Calling not available',
   },

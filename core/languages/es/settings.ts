@@ -71,15 +71,7 @@ export const settings: typeof english = {
     reactivated: '{{name}} puede volver a iniciar sesión',
     unknown: 'Ese colega no existe',
   },
-  archive: {
-    title: 'Pacientes archivados',
-    summary: 'Restaure a un paciente con su historial',
-    empty: 'No hay pacientes archivados',
-    emptyMessage: 'Un paciente eliminado se conserva aquí y se puede restaurar.',
-    restore: 'Restaurar',
-    restoreThis: 'Restaurar a {{name}}',
-    restored: '{{name}} vuelve a estar en Pacientes',
-  },
+  restoreSummary: 'Restaure a un paciente con su historial',
   errors: {
     calling_unavailable: 'Llamadas no disponibles',
   },

@@ -28,6 +28,12 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-crypto/build/ExpoCrypto', () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
 jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web'));
 
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}Picker`, () => ({
+    open: jest.fn(),
+    dismiss: jest.fn(),
+  }));
+
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', regionCode: 'US' }],
   getCalendars: () => [{ timeZone: 'UTC' }],

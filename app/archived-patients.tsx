@@ -1,1 +1,0 @@
-export { ArchiveScreen as default } from '../components/staff/ArchiveScreen';
