@@ -1,6 +1,14 @@
 import { router, useIsFocused } from 'expo-router';
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, View, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  InteractionManager,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type FlatListProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '../../lib/wording';
 import { IconButton } from './Button';
@@ -31,6 +39,7 @@ export const goBack = (): void => (router.canGoBack() ? router.back() : router.r
 
 const BODY = 'gap-3 px-4 pb-24 pt-2';
 const EDGE = 12;
+const LIST_DRAWING_MS = 50;
 
 export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -39,6 +48,9 @@ export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
     </ScrollView>
   );
 }
+
+// Without a deadline, a browser's lists wait for idle time to draw more rows, and Chromium can withhold it for seconds.
+if (Platform.OS === 'web') InteractionManager.setDeadline(LIST_DRAWING_MS);
 
 /** A virtualised list with the page's padding and gaps. */
 export function List<Item>(list: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {

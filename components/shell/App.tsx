@@ -5,6 +5,8 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 import { reportFault } from '../../lib/crashReports';
 import { keepAppForOffline } from '../../lib/offlineCopy';
+// Its sign-out task removes a report shared before the app was last closed.
+import '../../lib/report/output';
 import { openSession, useSession } from '../../lib/session';
 import { FONTS } from '../../lib/theme/tokens';
 import { CreateFacilityScreen } from '../accounts/CreateFacilityScreen';
