@@ -1,4 +1,5 @@
-import { useStore } from 'zustand';
+import { useCallback, useSyncExternalStore } from 'react';
+import { throttled } from '../cache/throttled';
 import { useWorkspace, workspaceNow } from '../session/store';
 import { vault } from '../storage';
 import type { Body, Entry, WriteName } from './entry';
@@ -7,6 +8,8 @@ import type { Write, Written } from './writer';
 
 export { outboxEvents } from '../session/events';
 export type { Entry, WriteName } from './entry';
+
+const REDRAW_INTERVAL = 100;
 
 /** Saves several entries of one kind, all or none. */
 export const saveAll = async <Name extends WriteName>(name: Name, writes: Write<Name>[]): Promise<Written<Name>[]> =>
@@ -27,7 +30,14 @@ export const discardUnreadable = (): Promise<void> => workspaceNow().outbox.disc
 /** Everyone's entries on this device, waiting or refused. */
 export const countEntriesOnDevice = async (): Promise<number> => (await vault.keys(OUTBOX_PREFIX)).length;
 
-export const useOutbox = (): OutboxState => useStore(useWorkspace().outbox.state);
+/** A long queue drains faster than is worth drawing. */
+function useOutboxValue<Value>(select: (state: OutboxState) => Value): Value {
+  const { state } = useWorkspace().outbox;
+  const subscribe = useCallback((redraw: () => void) => state.subscribe(throttled(redraw, REDRAW_INTERVAL)), [state]);
+  return useSyncExternalStore(subscribe, () => select(state.getState()));
+}
+
+export const useOutbox = (): OutboxState => useOutboxValue((state) => state);
 
 export const outboxNow = (): OutboxState => workspaceNow().outbox.state.getState();
 
@@ -43,4 +53,4 @@ function waitingIds({ waiting }: OutboxState): Set<string> {
 export const isWaiting = (id: string): boolean => waitingIds(outboxNow()).has(id);
 
 export const useIsWaiting = (id: string): boolean =>
-  useStore(useWorkspace().outbox.state, (state) => waitingIds(state).has(id));
+  useOutboxValue((state) => waitingIds(state).has(id));

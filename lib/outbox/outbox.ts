@@ -104,7 +104,7 @@ export class Outbox {
     return this.inTurn(async () => {
       await this.parts.vault.remove(entries.map(({ place }) => place));
       for (const { place } of entries) this.entries.delete(place);
-      this.publish(sent ? { sent: this.state.getState().sent + entries.length } : {});
+      this.publish(sent ? { sent: this.state.getState().sent + entries.length, stalled: false } : {});
     });
   }
 

@@ -56,6 +56,7 @@ export class Sender {
   /** The network is back. A request made over the lost connection may hang for long, so it is made again. */
   wake(): void {
     this.failures = 0;
+    this.parts.outbox.state.setState({ stalled: false });
     if (Date.now() - this.attemptedAt > OVERDUE_AFTER) this.attempt.abort();
     void this.run();
   }
@@ -73,9 +74,11 @@ export class Sender {
     this.running = true;
     clearTimeout(this.retryTimer);
     try {
-      while (!this.stopped && outbox.state.getState().waiting.length > 0) {
-        await tabs.exclusively(outbox.prefix, () => this.sendNext());
-        this.failures = 0;
+      const hasWork = (): boolean => !this.stopped && outbox.state.getState().waiting.length > 0;
+      while (hasWork()) {
+        await tabs.exclusively(outbox.prefix, async () => {
+          for (; hasWork(); this.failures = 0) await this.sendNext();
+        });
       }
       this.parcelSize = MAX_BATCH;
       if (!this.stopped) onEmpty?.();
@@ -91,7 +94,6 @@ export class Sender {
 
   private async sendNext(): Promise<void> {
     const { outbox, request, clock } = this.parts;
-    if (this.stopped) return;
     this.attempt = new AbortController();
     this.attemptedAt = Date.now();
     const { signal } = this.attempt;
@@ -136,7 +138,6 @@ export class Sender {
       const entries = accepted.map(({ entry }) => entry);
       await onAccepted?.(accepted);
       await outbox.remove(entries, { sent: true });
-      outbox.state.setState({ stalled: false });
       events?.emit('sent', entries);
     }
     if (refused.length > 0) {

@@ -20,7 +20,7 @@ import { Link, type RealtimeEvents, type Socket } from '../realtime/link';
 import type { Tabs } from '../storage/tabs';
 import type { Vault } from '../storage/vault';
 
-const REDRAW_INTERVAL = 50;
+const REDRAW_INTERVAL = 100;
 
 /** What the phone, the browser or a test provides. */
 export interface Platform {
