@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { evidenceOf } from '../../core/insights/assess';
 import type { Evidence } from '../../core/insights/finding';
@@ -8,11 +8,13 @@ import type { Limits } from '../../core/vitals/limits';
 import { statusOf } from '../../core/vitals/status';
 import { now } from '../../lib/clock';
 import { useWording } from '../../lib/wording';
-import { GroupTitle, Icon, List, Sheet, Tag, Text, type IconName } from '../kit';
+import { Button, GroupTitle, Icon, Sheet, Tag, Text, type IconName } from '../kit';
 import { usePatientLine } from '../patients/usePatientLine';
 import { StatusTag } from '../vitals/StatusTag';
 import type { InsightSheetProps } from './MarkDoneSheet';
 import { URGENCY_TONES } from './urgency';
+
+const RECORDS_AT_A_TIME = 25;
 
 const ICONS = {
   glucose: 'water-outline',
@@ -35,7 +37,7 @@ function EvidenceRow({ record, limits }: { record: Evidence; limits: Limits }): 
     reading?.context && t(`vitals.context.${reading.context}`),
   ];
   return (
-    <View className="flex-row items-center gap-3 px-1">
+    <View className="flex-row items-center gap-3">
       <Icon name={ICONS[record.type === 'reading' ? record.reading.metric : record.type]} color="muted" />
       <View className="flex-1">
         <Text bold>{describeEvidence(record, wording)}</Text>
@@ -53,37 +55,32 @@ function EvidenceRow({ record, limits }: { record: Evidence; limits: Limits }): 
 export function EvidenceSheet({ patient, insight, onClose }: InsightSheetProps): ReactNode {
   const wording = useWording();
   const { t } = wording;
+  const [shown, setShown] = useState(RECORDS_AT_A_TIME);
   const records = evidenceOf(insight);
   return (
-    <Sheet
-      scroll={false}
-      title={t(`insights.kinds.${insight.kind}.title`)}
-      subtitle={usePatientLine(patient)}
-      onClose={onClose}
-    >
-      <List
-        data={records}
-        renderItem={({ item }) => <EvidenceRow record={item} limits={patient.limits} />}
-        ListHeaderComponent={
-          <View className="gap-3 px-1">
-            {!insight.done && (
-              <Tag tone={URGENCY_TONES[insight.urgency]} label={t(`insights.urgency.${insight.urgency}`)} />
-            )}
-            {tellingParts(insight).map(({ kind, explain }) => (
-              <View key={kind} className="gap-1">
-                <Text bold>{t(`insights.kinds.${kind}.step`)}</Text>
-                <Text color="muted">{explain(wording)}</Text>
-              </View>
-            ))}
-            {records.length > 0 && <GroupTitle className="pt-3">{t('insights.records.title')}</GroupTitle>}
-          </View>
-        }
-        ListFooterComponent={
-          <Text size="caption" color="muted" className="px-1 pt-2">
-            {t('insights.disclaimer')}
-          </Text>
-        }
-      />
+    <Sheet title={t(`insights.kinds.${insight.kind}.title`)} subtitle={usePatientLine(patient)} onClose={onClose}>
+      {!insight.done && <Tag tone={URGENCY_TONES[insight.urgency]} label={t(`insights.urgency.${insight.urgency}`)} />}
+      {tellingParts(insight).map(({ kind, explain }) => (
+        <View key={kind} className="gap-1">
+          <Text bold>{t(`insights.kinds.${kind}.step`)}</Text>
+          <Text color="muted">{explain(wording)}</Text>
+        </View>
+      ))}
+      {records.length > 0 && <GroupTitle className="pt-1">{t('insights.records.title')}</GroupTitle>}
+      {records.slice(0, shown).map((record) => (
+        <EvidenceRow key={record.key} record={record} limits={patient.limits} />
+      ))}
+      {records.length > shown && (
+        <Button
+          compact
+          variant="soft"
+          label={t('insights.records.earlier')}
+          onPress={() => setShown(shown + RECORDS_AT_A_TIME)}
+        />
+      )}
+      <Text size="caption" color="muted">
+        {t('insights.disclaimer')}
+      </Text>
     </Sheet>
   );
 }

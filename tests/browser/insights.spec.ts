@@ -74,6 +74,15 @@ it('shows the three most pressing steps, the rest on a tap, and the records behi
   await expect.poll(() => tab(page, 'Meds').getAttribute('aria-selected')).toBe('true');
 });
 
+it('reaches the oldest of many records', async () => {
+  const page = await open(await patientWith([], { limits: { glucose: { low: 70, high: 120 } } }));
+  await text(page, 'High average').click();
+  const sheet = page.getByRole('dialog').last();
+  await button(sheet, 'Show earlier records').click();
+  await text(sheet, 'Thu 8 May, 07:30').click();
+  await screenshot(page, 'insights-evidence-long');
+});
+
 it('marks a step done offline, and a colleague sees the note', async () => {
   const patient = await patientWith([[18, '02:40', 50]]);
   const theirs = await open(patient, {}, await admin.addCaretaker([patient]));

@@ -96,6 +96,7 @@ export const insights = {
     missed: '{{medicine}} missed',
     refused: '{{medicine}} refused',
     fall: 'Fall',
+    earlier: 'Show earlier records',
     timeUncertain: 'Time uncertain',
   },
   when: 'on {{date}} at {{time}}',

@@ -110,6 +110,7 @@ export const insights: typeof english = {
     missed: '{{medicine}}: dosis perdida',
     refused: '{{medicine}}: dosis rechazada',
     fall: 'Caída',
+    earlier: 'Ver registros anteriores',
     timeUncertain: 'Hora incierta',
   },
   when: 'el {{date}} a las {{time}}',
