@@ -36,7 +36,48 @@ const ADMITS: Record<Exclude<Access, 'public'>, (actor: Actor) => boolean> = {
   wearable: ({ kind }) => kind === 'wearable',
 };
 
-const tokenWithHash = prepared((db, hash: string) => db.selectFrom('token').selectAll().where('hash', '=', hash));
+// One query rather than three, since every request runs it.
+const holderOfToken = prepared((db, hash: string) =>
+  db
+    .selectFrom('token')
+    .leftJoin('staff', (join) =>
+      join.onRef('staff.authSubject', '=', 'token.holder').on('token.facilityId', 'is', null),
+    )
+    .leftJoin('facility', (join) =>
+      join.on((row) => row('facility.id', '=', row.fn.coalesce('token.facilityId', 'staff.facilityId'))),
+    )
+    .select(['kind', 'holder', 'lastUsedAt', 'token.facilityId', 'token.createdAt as issuedAt'])
+    .select(['staff.id as staffId', 'staff.name as staffName', 'role', 'active', 'shiftEndsAt'])
+    .selectAll('facility')
+    .where('hash', '=', hash),
+);
+
+interface Holding {
+  token: Token;
+  staff: Staff | null;
+  facility: Facility | null;
+}
+
+async function findHolding(db: Database, hash: string): Promise<Holding | undefined> {
+  const [row] = await holderOfToken(db, hash);
+  if (!row) return undefined;
+  const { kind, holder, lastUsedAt, facilityId, issuedAt, staffId, staffName, role, active, shiftEndsAt, ...facility } =
+    row;
+  const staff = {
+    id: staffId,
+    facilityId: facility.id,
+    authSubject: holder,
+    name: staffName,
+    role,
+    active,
+    shiftEndsAt,
+  };
+  return {
+    token: { hash, kind, holder, facilityId, createdAt: issuedAt, lastUsedAt },
+    staff: staffId ? (staff as Staff) : null,
+    facility: facility.id ? (facility as Facility) : null,
+  };
+}
 
 const staffWithAddress = prepared((db, email: string) =>
   db.selectFrom('staff').selectAll().where('authSubject', '=', email),
@@ -45,22 +86,18 @@ const staffWithAddress = prepared((db, email: string) =>
 export const findStaff = async (db: Database, email: string): Promise<Staff | undefined> =>
   (await staffWithAddress(db, email))[0];
 
-async function actorHolding(token: Token, db: Database): Promise<Actor | undefined> {
-  if (token.facilityId === null) {
-    const staff = await findStaff(db, token.holder);
-    if (!staff) return { kind: 'newcomer', token };
-    const facility = await findRecord(db, 'facility', staff.facilityId);
-    return staff.active && facility ? { kind: 'staff', token, facility, staff } : undefined;
-  }
-  const facility = await findRecord(db, 'facility', token.facilityId);
-  if (token.kind === 'station') return facility && { kind: 'station', token, facility };
+async function actorOf({ token, staff, facility }: Holding, db: Database): Promise<Actor | undefined> {
+  if (!facility) return token.facilityId ? undefined : { kind: 'newcomer', token };
+  if (staff) return staff.active ? { kind: 'staff', token, facility, staff } : undefined;
+  if (token.kind === 'station') return { kind: 'station', token, facility };
   const device = await findRecord(db, 'device', token.holder);
-  return facility && device && !device.unpairedAt ? { kind: 'wearable', token, facility, device } : undefined;
+  return device && !device.unpairedAt ? { kind: 'wearable', token, facility, device } : undefined;
 }
 
 async function identify(secret: string, { db, now, commit }: Services): Promise<Actor | undefined> {
-  const [token] = await tokenWithHash(db, hashSecret(secret));
-  if (!token) return undefined;
+  const holding = await findHolding(db, hashSecret(secret));
+  if (!holding) return undefined;
+  const { token } = holding;
   const idle = elapsed(token.lastUsedAt, now());
   // A wearable that wakes after weeks must still be able to report a fall.
   if (idle > TOKEN_IDLE_LIMIT && token.kind !== 'wearable') return undefined;
@@ -70,7 +107,7 @@ async function identify(secret: string, { db, now, commit }: Services): Promise<
       write.db.updateTable('token').set({ lastUsedAt: write.now }).where('hash', '=', token.hash).execute(),
     ).catch((error: unknown) => logFailure('Renewing a token', error));
   }
-  return actorHolding(token, db);
+  return actorOf(holding, db);
 }
 
 /** The first half of the gate: who is calling, and may such a caller make this call? */

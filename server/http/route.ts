@@ -77,7 +77,7 @@ export const onRequest = <C extends Call>(
   call,
   async handle(admitted, services) {
     const passed = await passGate(call, admitted, services.db);
-    return handler({ ...admitted, ...passed, db: services.db, now: services.now() } as unknown as Context<C>, services);
+    return handler({ db: services.db, now: services.now(), ...admitted, ...passed } as unknown as Context<C>, services);
   },
 });
 
@@ -106,7 +106,7 @@ export const onWrite = <C extends Call>(call: C, handler: (context: WriteContext
       if (key && !(await claimKey(db, `request ${actorId} ${key}`))) return currentView(call, admitted, db);
       const { gate, subject } = await passGate(call, admitted, db, write);
       const origin = originOf(admitted, gate, now);
-      return handler({ ...admitted, gate, subject, db, now, write, origin } as unknown as WriteContext<C>);
+      return handler({ gate, subject, db, now, write, origin, ...admitted } as unknown as WriteContext<C>);
     });
   },
 });
