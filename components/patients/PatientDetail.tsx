@@ -43,7 +43,7 @@ export function PatientDetail({ patient }: { patient: PatientRow }): ReactNode {
       <View className="gap-2 px-4 pb-1">
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
-            <AllergySummary patient={patient} />
+            <AllergySummary brief patient={patient} />
           </View>
           <CallGuardianButton compact patient={patient} />
         </View>

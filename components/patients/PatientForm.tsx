@@ -10,8 +10,22 @@ import { save } from '../../lib/outbox';
 import { useFacility } from '../../lib/session';
 import { useWording } from '../../lib/wording';
 import { PhoneField } from '../calling/PhoneField';
-import { attempt, Button, Card, Chips, confirm, DateField, FormScreen, goBack, Section } from '../kit';
-import { showMessage, SwitchRow, Text, TextField, useForm } from '../kit';
+import {
+  attempt,
+  Button,
+  Card,
+  Chips,
+  confirm,
+  DateField,
+  FormScreen,
+  goBack,
+  Section,
+  showMessage,
+  SwitchRow,
+  Text,
+  TextField,
+  useForm,
+} from '../kit';
 import { LimitFields } from '../vitals/LimitFields';
 
 /** Says "needed" of every empty field at once, where the record's own rules would call a blank invalid. */

@@ -5,7 +5,7 @@ import { formatStatus } from '../../core/vitals/wording';
 import { useWording } from '../../lib/wording';
 import { Tag, type Tone } from '../kit';
 
-export const LEVEL_TONES = {
+const LEVEL_TONES = {
   low: 'low',
   inRange: 'inRange',
   high: 'high',

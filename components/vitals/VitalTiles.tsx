@@ -8,7 +8,6 @@ import { METRICS, shownUnit, type Metric } from '../../core/vitals/units';
 import { formatReadingValue, formatStatus } from '../../core/vitals/wording';
 import { useWording } from '../../lib/wording';
 import { Text } from '../kit';
-import { LEVEL_TONES } from './StatusTag';
 
 interface VitalTilesProps {
   history: Reading[];
@@ -25,16 +24,19 @@ export function VitalTiles({ history, limits, now, value, onChange }: VitalTiles
   const wording = useWording();
   const { t } = wording;
 
-  /** The unit, or a word in its place when the value is old or out of range. */
+  /** The unit, and a word when the value is old or out of range. */
   function remarkOn(latest: Reading): { text: string; color: 'muted' | 'low' | 'high' } {
-    if (isStale(latest, now)) return { text: wording.age(latest.takenAt, now), color: 'muted' };
     const status = statusOf(latest, limits, history);
-    const unit = shownUnit(latest.metric, wording.facility);
-    if (UNREMARKABLE.includes(status.level)) return { text: unit, color: 'muted' };
-    const word = formatStatus(status, latest.metric, wording);
+    const stale = isStale(latest, now);
+    const outside = !stale && !UNREMARKABLE.includes(status.level);
+    const parts = [
+      !latest.beyondRange && shownUnit(latest.metric, wording.facility),
+      stale && t('vitals.stale'),
+      outside && formatStatus(status, latest.metric, wording),
+    ];
     return {
-      text: latest.beyondRange ? word : `${unit} · ${word}`,
-      color: LEVEL_TONES[status.level] === 'low' ? 'low' : 'high',
+      text: parts.filter(Boolean).join(' · '),
+      color: !outside ? 'muted' : status.level === 'low' ? 'low' : 'high',
     };
   }
 
@@ -49,7 +51,7 @@ export function VitalTiles({ history, limits, now, value, onChange }: VitalTiles
             role="tab"
             aria-selected={metric === value}
             onPress={() => onChange(metric)}
-            className={`min-h-touch shrink grow basis-auto rounded-field border-2 px-2.5 py-1.5 active:opacity-70 ${metric === value ? 'border-primary bg-card' : 'border-transparent bg-well'}`}
+            className={`min-h-touch min-w-[92px] shrink grow basis-auto rounded-field border-2 px-2.5 py-1.5 active:opacity-70 ${metric === value ? 'border-primary bg-card' : 'border-transparent bg-well'}`}
           >
             <Text size="caption" bold color={metric === value ? 'primary' : 'muted'}>
               {t(`vitals.shortMetric.${metric}`)}

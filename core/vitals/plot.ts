@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import { DAY, HOUR, isWithin, MINUTE, type Period } from '../time/instants';
 import { minuteOfDay, zoneOffset } from '../time/zones';
 import { WEIGHT_WINDOW, type Limits } from './limits';
@@ -67,11 +68,7 @@ function splitAtGaps(points: readonly Point[], metric: Metric): Point[][] {
 }
 
 function dailyAverages(points: readonly Point[], timeZone: string): Point[] {
-  const days = new Map<number, Point[]>();
-  for (const point of points) {
-    const day = Math.floor((point.x + zoneOffset(point.x, timeZone)) / DAY);
-    if (!days.get(day)?.push(point)) days.set(day, [point]);
-  }
+  const days = groupBy(points, ({ x }) => Math.floor((x + zoneOffset(x, timeZone)) / DAY));
   return [...days.values()].map((day) => ({
     x: meanOf(day.map(({ x }) => x)) ?? 0,
     y: meanOf(day.map(({ y }) => y)) ?? 0,

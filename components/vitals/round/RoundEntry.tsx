@@ -7,7 +7,7 @@ import { useChart } from '../../../lib/cache';
 import { useNow } from '../../../lib/clock';
 import { useWording } from '../../../lib/wording';
 import { Card, Tag, Text } from '../../kit';
-import { useLookAlikes, whereabouts } from '../../patients/usePatientLine';
+import { useLookAlikes } from '../../patients/usePatientLine';
 import type { ReadingForm } from '../useReadingForm';
 import { ValueFields } from '../ValueFields';
 
@@ -21,9 +21,9 @@ export function RoundEntry({ patient, form }: { patient: PatientRow; form: Readi
     <Card>
       <View aria-live="polite" className="gap-0.5">
         <Text role="heading" aria-level={2} size="title">
-          {patient.name}
+          {t('common.room', { room: patient.room })}
         </Text>
-        <Text color="muted">{whereabouts(patient, true, wording)}</Text>
+        <Text color="muted">{`${patient.name} · ${t('patients.born', { date: wording.date(patient.dob) })}`}</Text>
         {useLookAlikes().has(patient.id) && <Tag tone="low" label={t('patients.similarName')} />}
         {last && (
           <Text size="caption" color="muted">

@@ -1,17 +1,15 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { PatientRow } from '../../../core/patients/schema';
 import { nextAfter, stopsOf, type Round } from '../../../core/vitals/round';
-import type { Reading } from '../../../core/vitals/schema';
 import { formatReading } from '../../../core/vitals/wording';
 import { useRecords } from '../../../lib/cache';
 import { haptics } from '../../../lib/haptics';
 import { useWording } from '../../../lib/wording';
-import { Banner, Button, confirm, goBack, ProgressBar, Screen, Text, useLeaveGuard } from '../../kit';
-import { confirmDiscard } from '../../kit/overlayStore';
+import { Banner, Button, confirm, confirmDiscard, goBack, ProgressBar, Screen, Text, useLeaveGuard } from '../../kit';
 import { LowGlucoseSheet } from '../LowGlucoseStep';
 import { callsForLowStep } from '../useReadingEntry';
-import { BLANK_DRAFT, useReadingForm, type ReadingForm } from '../useReadingForm';
+import { BLANK_DRAFT, useReadingForm } from '../useReadingForm';
 import { RoundEntry } from './RoundEntry';
 import { setRound } from './roundStore';
 import { StopList } from './StopList';
@@ -28,9 +26,8 @@ export function RoundWalk({ round }: { round: Round }): ReactNode {
   const [low, setLow] = useState<PatientRow>();
 
   const blank = { ...BLANK_DRAFT, metric, context };
-  const form: ReadingForm = useReadingForm(currentId ?? '', blank, (reading: Reading) => {
+  const form = useReadingForm(currentId ?? '', blank, (reading) => {
     haptics.success();
-    form.reset(blank);
     setLastSaved(t('vitals.round.justSaved', { name: current?.name, reading: formatReading(reading, wording) }));
     if (callsForLowStep(reading)) setLow(current);
     const taken = { ...round.taken, [reading.patientId]: reading };
@@ -38,13 +35,14 @@ export function RoundWalk({ round }: { round: Round }): ReactNode {
   });
   useLeaveGuard(form.dirty && !form.busy && current !== undefined);
 
+  // Digits typed for one patient must never be saved for another.
+  const clear = useEffectEvent(() => form.reset(blank));
+  useLayoutEffect(() => clear(), [currentId]);
   const raiseKeypad = useEffectEvent(() => form.focus('value1'));
   useEffect(() => (low ? Keyboard.dismiss() : raiseKeypad()), [currentId, low]);
 
-  /** Digits typed for one patient must never be saved for another. */
   async function moveOn(changes: Partial<Round>): Promise<void> {
     if (form.dirty && current && !(await confirmDiscard(t))) return;
-    form.reset(blank);
     setRound({ ...round, ...changes });
   }
 
@@ -96,7 +94,8 @@ export function RoundWalk({ round }: { round: Round }): ReactNode {
   return (
     <Screen
       scroll={false}
-      title={t('vitals.round.title')}
+      // The header never scrolls, so the name stays in view however little room the keypad leaves.
+      title={current?.name ?? t('vitals.round.title')}
       subtitle={`${metric === 'glucose' ? t(`vitals.context.${context}`) : t(`vitals.metric.${metric}`)} · ${progress}`}
       actions={current && <Button compact variant="quiet" label={t('vitals.round.stop')} onPress={end} />}
       footer={footer}

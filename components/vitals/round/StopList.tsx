@@ -60,7 +60,7 @@ export function StopList({ stops, currentId, header, onChoose }: StopListProps):
   const done = stops.filter(({ reading }) => reading);
   return (
     <List
-      {...{ ref: list }}
+      ref={list}
       data={[...left, ...done]}
       keyExtractor={({ patient }) => patient.id}
       ListHeaderComponent={header}

@@ -69,7 +69,7 @@ export const PlotDrawing = memo(function PlotDrawing({ plot, layout }: { plot: P
           {...placement}
           data={line.map((point, order) => ({ ...point, order }))}
           sortKey="order"
-          style={{ data: { stroke: colors.primary, strokeWidth: plot.averaged ? 2.5 : 1.5, strokeLinejoin: 'round' } }}
+          style={{ data: { stroke: colors.primary, strokeWidth: plot.averaged ? 2 : 1.5, strokeLinejoin: 'round' } }}
         />
       )}
       <Path testID="marks-above" d={outside('high') + outside('mixed')} fill={colors.high} />

@@ -19,7 +19,8 @@ export function dateTicks(period: Period, { date, facility }: Wording): Ticks {
   return new Map(
     labelled.map((day) => [
       Date.parse(instantAt(day, '12:00', facility.timeZone)),
-      date(day, isWeek ? 'weekday' : 'dayAndMonth'),
+      // Seven Spanish weekdays fit a small phone only without their full stops.
+      date(day, isWeek ? 'weekday' : 'dayAndMonth').replace('.', ''),
     ]),
   );
 }

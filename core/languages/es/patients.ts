@@ -3,7 +3,7 @@ import type { patients as english } from '../en/patients';
 export const patients: typeof english = {
   add: 'Añadir paciente',
   edit: 'Editar paciente',
-  search: 'Buscar por nombre o habitación',
+  search: 'Nombre o habitación',
   empty: {
     title: 'Aún no hay pacientes',
     message: 'Añada un paciente o pida a un administrador que le asigne alguno.',
