@@ -7,11 +7,11 @@ import { useWording } from '../../lib/wording';
 import { Tag } from '../kit';
 
 export function ContactTag({ contact, label }: { contact?: Contact; label: string }): ReactNode {
-  const { t, moment } = useWording();
+  const { t, age } = useWording();
   const now = useNow();
   if (!contact || contact.reachable)
     return <Tag tone={contact ? 'inRange' : 'neutral'} label={label} className="mt-1" />;
-  const since = contact.lastSeenAt && t('alerts.shift.lastSeen', { moment: moment(contact.lastSeenAt, now) });
+  const since = contact.lastSeenAt && t('alerts.shift.lastSeen', { age: age(contact.lastSeenAt, now) });
   return (
     <Tag tone="high" label={[t('alerts.shift.unreachable'), since].filter(Boolean).join(' · ')} className="mt-1" />
   );

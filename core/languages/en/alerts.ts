@@ -136,7 +136,7 @@ export const alerts = {
     started: 'You are on shift',
     ended: 'Your shift has ended',
     unreachable: 'Unreachable',
-    lastSeen: 'last heard {{moment}}',
+    lastSeen: 'last heard {{age}}',
     battery: 'Battery saving can delay alerts',
     batteryDetail: 'Let this app run without restriction',
   },

@@ -140,7 +140,7 @@ export const alerts: typeof english = {
     started: 'Está de turno',
     ended: 'Su turno ha terminado',
     unreachable: 'Sin contacto',
-    lastSeen: 'última señal: {{moment}}',
+    lastSeen: 'última señal {{age}}',
     battery: 'El ahorro de batería puede retrasar las alertas',
     batteryDetail: 'Permita que esta aplicación funcione sin restricciones',
   },
