@@ -17,6 +17,7 @@ export const now = (): Instant => clock.now();
 /** Moves on at each whole interval, so that a dose due at 08:00 shows as due at 08:00. */
 export function useNow(intervalMs: number = MINUTE): Instant {
   const [time, setTime] = useState(now);
+  const [firstOffset] = useState(clock.offset);
   useEffect(() => {
     const arm = () => setTimeout(tick, intervalMs - (Date.parse(now()) % intervalMs));
     function tick(): void {
@@ -24,12 +25,13 @@ export function useNow(intervalMs: number = MINUTE): Instant {
       clearTimeout(timer);
       timer = arm();
     }
-    let timer = arm();
+    // A correction can arrive between the first render and this subscription.
+    let timer = clock.offset === firstOffset ? arm() : setTimeout(tick);
     clockEvents.on('jumped', tick);
     return () => {
       clearTimeout(timer);
       clockEvents.off('jumped', tick);
     };
-  }, [intervalMs]);
+  }, [intervalMs, firstOffset]);
   return time;
 }

@@ -52,5 +52,4 @@ function waitingIds({ waiting }: OutboxState): Set<string> {
 /** Whether an entry about this record has yet to reach the server. */
 export const isWaiting = (id: string): boolean => waitingIds(outboxNow()).has(id);
 
-export const useIsWaiting = (id: string): boolean =>
-  useOutboxValue((state) => waitingIds(state).has(id));
+export const useIsWaiting = (id: string): boolean => useOutboxValue((state) => waitingIds(state).has(id));
