@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
+import { z } from 'zod';
 import { accept } from '../../core/api/refusal';
 import { note, noteOrBlank } from '../../core/api/fields';
-import { z } from 'zod';
 import { useWording } from '../../lib/wording';
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
@@ -13,6 +13,7 @@ import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
 import { useForm, type FormStatus } from './useForm';
+import { useUnloadGuard } from './useUnloadGuard';
 
 interface Submission {
   form: FormStatus;
@@ -54,6 +55,7 @@ export function FormSheet(sheet: Submission & SheetProps): ReactNode {
 export function useLeaveGuard(unsaved: boolean): void {
   const { t } = useWording();
   const navigation = useNavigation();
+  useUnloadGuard(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
     if (await confirmDiscard(t)) navigation.dispatch(data.action);
   });

@@ -5,6 +5,7 @@ import { SHADOW } from '../../lib/theme/tokens';
 import { useWording } from '../../lib/wording';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { FadingIn } from './motion';
 import { useOverlays } from './overlayStore';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
@@ -83,15 +84,17 @@ function PassingMessage({ atTop }: { atTop: boolean }): ReactNode {
       style={atTop ? { top: top + MESSAGE_DROP } : { bottom: bottom + MESSAGE_LIFT }}
     >
       {message && (
-        <View
-          className="max-w-full flex-row items-center gap-2.5 rounded-field bg-inverse px-4 py-3"
-          style={SHADOW.floating}
-        >
-          <Icon name={message.failed ? 'alert-circle' : 'checkmark-circle'} color="onInverse" />
-          <Text color="onInverse" className="shrink">
-            {message.text}
-          </Text>
-        </View>
+        <FadingIn>
+          <View
+            className="max-w-full flex-row items-center gap-2.5 rounded-field bg-inverse px-4 py-3"
+            style={SHADOW.floating}
+          >
+            <Icon name={message.failed ? 'alert-circle' : 'checkmark-circle'} color="onInverse" />
+            <Text color="onInverse" className="shrink">
+              {message.text}
+            </Text>
+          </View>
+        </FadingIn>
       )}
     </View>
   );

@@ -9,6 +9,7 @@ import { Overlays } from './Overlays';
 import { confirmDiscard } from './overlayStore';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
+import { useUnloadGuard } from './useUnloadGuard';
 
 export interface SheetProps {
   title: string;
@@ -35,6 +36,7 @@ export function Sheet(sheet: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  useUnloadGuard(dirty);
 
   async function close(): Promise<void> {
     if (!dirty || (await confirmDiscard(t))) onClose();
