@@ -30,7 +30,7 @@ function Fold({ title, size, detail, missed, open, onPress }: FoldProps): ReactN
       aria-expanded={open}
       onPress={onPress}
       hitSlop={4}
-      className="-my-1 min-h-12 flex-row items-center gap-2 rounded-field px-1 active:bg-well"
+      className={`-my-0.5 flex-row items-center gap-2 rounded-field px-4 py-1 active:bg-well ${open ? 'min-h-12' : 'min-h-touch bg-card'}`}
     >
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
         <Text size={size} bold>
