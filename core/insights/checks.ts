@@ -53,11 +53,10 @@ export function standingOutAbove(checks: readonly Check[], limits: Limits): numb
   return Math.max(limits.glucose.high, Math.ceil(usual / ROUND_FIGURE) * ROUND_FIGURE);
 }
 
-const PARTS_OF_DAY_START = [5, 10, 15, 20];
+const PART_OF_DAY_HOURS = 5;
 
-/** 0 is the morning, 1 midday, 2 the afternoon and 3 the night. */
-export const partOfDay = ({ hour }: Check): number =>
-  (PARTS_OF_DAY_START.filter((start) => hour >= start).length + 3) % 4;
+/** 1 is the morning from 05:00, 2 midday, 3 the afternoon, and 0 the night from 20:00. */
+export const partOfDay = ({ hour }: Check): number => Math.floor(hour / PART_OF_DAY_HOURS) % 4;
 
 export const daysOf = (checks: readonly Check[]): number => new Set(checks.map(({ day }) => day)).size;
 

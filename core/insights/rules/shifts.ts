@@ -21,10 +21,9 @@ function changesOf(medications: readonly Medication[], timeZone: string): Medici
   return medications.flatMap((medication): MedicineChange[] => {
     const { id, replacesId, startDate, endDate, enteredAt, stoppedAt, asNeeded } = medication;
     if (asNeeded) return [];
-    const entered = dateIn(enteredAt, timeZone);
-    const start: MedicineChange = replacesId
-      ? { medication, change: 'changed', date: entered > startDate ? entered : startDate }
-      : { medication, change: 'started', date: startDate };
+    const entered = replacesId ? dateIn(enteredAt, timeZone) : startDate;
+    const date = entered > startDate ? entered : startDate;
+    const start: MedicineChange = { medication, change: replacesId ? 'changed' : 'started', date };
     const [end] = [stoppedAt && dateIn(stoppedAt, timeZone), endDate && addDays(endDate, 1)].filter(Boolean).sort();
     if (end && end <= start.date && !replaced.has(id)) return [];
     return end && !replaced.has(id) ? [start, { medication, change: 'stopped', date: end }] : [start];
@@ -50,13 +49,15 @@ interface Shift {
 }
 
 /** Compares days, not readings, and like times of day with like, in case the testing times changed too. */
-function shiftAround(changeDay: number, checks: readonly Check[]): Shift | null {
+function shiftAround(changeDay: number, checks: readonly Check[], smallest: number): Shift | null {
   const earlier = checks.filter(({ day }) => day < changeDay && day >= changeDay - DAYS_BEFORE.atMost);
   const later = checks.filter(({ day }) => day > changeDay);
   const [earlierParts, laterParts] = [new Set(earlier.map(partOfDay)), new Set(later.map(partOfDay))];
   const before = earlier.filter((check) => laterParts.has(partOfDay(check)));
   const since = later.filter((check) => earlierParts.has(partOfDay(check)));
   if (daysOf(before) < DAYS_BEFORE.atLeast || daysOf(since) < MIN_DAYS_SINCE) return null;
+  const size = meanValue(since) - meanValue(before);
+  if (Math.abs(size) < smallest) return null;
 
   const usual = meansBy(partOfDay, level, [...before, ...since]);
   const departure = (check: Check): number => level(check) - (usual.get(partOfDay(check)) ?? 0);
@@ -64,7 +65,7 @@ function shiftAround(changeDay: number, checks: readonly Check[]): Shift | null 
   return {
     before,
     since,
-    size: meanValue(since) - meanValue(before),
+    size,
     clarity: separation(daily(before), daily(since)),
   };
 }
@@ -78,10 +79,8 @@ function shiftOf(metric: keyof typeof SMALLEST_SHIFT, observed: Observations): F
   const checks = checksOf(history[metric], limits, timeZone);
   const [clearest] = [...new Set(changes.map(({ date }) => date))]
     .flatMap((date) => {
-      const shift = shiftAround(Date.parse(date) / DAY, checks);
-      return shift && shift.clarity >= CLEAR_SEPARATION && Math.abs(shift.size) >= SMALLEST_SHIFT[metric]
-        ? [{ ...shift, date }]
-        : [];
+      const shift = shiftAround(Date.parse(date) / DAY, checks, SMALLEST_SHIFT[metric]);
+      return shift && shift.clarity >= CLEAR_SEPARATION ? [{ ...shift, date }] : [];
     })
     .sort((a, b) => b.clarity - a.clarity);
   if (!clearest) return null;
