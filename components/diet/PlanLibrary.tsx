@@ -22,8 +22,9 @@ function PlanCard({ plan, onAssign }: { plan: DietPlan; onAssign: () => void }):
           <Text size="lead" bold>
             {plan.name}
           </Text>
-          <Text color="muted">
-            {t('diet.carbsADay', { grams: Math.round(totalCarbs(plan.meals) / days) })} · {t('diet.onPlan', { count })}
+          <Text color="muted">{t('diet.carbsADay', { grams: Math.round(totalCarbs(plan.meals) / days) })}</Text>
+          <Text size="caption" color="muted">
+            {t('diet.onPlan', { count })}
           </Text>
           <WaitingMark id={plan.id} />
         </View>
