@@ -38,6 +38,12 @@ it('refuses the unit of another vital', () => {
   expect(problems(parse('kg', 100, { metric: 'glucose' }))).toEqual(['unit wrong_unit']);
 });
 
+it('takes a glucose as from a device exactly when it names the meter', () => {
+  expect(problems(parse('mg/dL', 100, { source: 'device' }))).toEqual(['deviceId required']);
+  expect(parse('mg/dL', 100, { deviceId: ID, seqKey: '1' }).data?.source).toBe('device');
+  expect(parse('kg', 70, { source: 'device' }).data?.source).toBe('device');
+});
+
 it('takes its own output unchanged, so that a queued reading is converted once', () => {
   fc.assert(
     fc.property(fc.constantFrom(...UNITS), fc.integer({ min: 10, max: 3000 }), (unit, tenths) => {

@@ -92,8 +92,11 @@ export const readingInput = z
     if (beyondRange && metric !== 'glucose') return refuse('invalid', 'beyondRange');
     if (Boolean(input.deviceId) !== Boolean(input.seqKey))
       return refuse('required', input.seqKey ? 'deviceId' : 'seqKey');
+    // A cuff or a scale is read without pairing. A meter is not, and needs its key to be counted once.
+    if (metric === 'glucose' && input.source === 'device' && !input.deviceId) return refuse('required', 'deviceId');
     const stored = {
       ...input,
+      source: input.deviceId ? ('device' as const) : input.source,
       unit: STORED_UNIT[metric] as Unit,
       value2: null as number | null,
       note: input.note || null,
