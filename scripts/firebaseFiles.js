@@ -1,4 +1,5 @@
 // The one condition for crash reports. It is CommonJS because the app's config and autolinking both load it.
+/* global __dirname */
 const { existsSync } = require('node:fs');
 const { join } = require('node:path');
 
