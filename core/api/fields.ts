@@ -30,8 +30,11 @@ export const calendarDate = z.iso.date().refine(inUsableYears, reporting('invali
 export const wallTime = z.iso.time({ precision: -1 });
 export const timeZone = name.refine(isTimeZone, reporting('invalid_time_zone'));
 
-export const instant = z.iso
-  .datetime({ offset: true, abort: true })
+export const instant = z
+  .string()
+  // ISO 8601 allows leaving out the seconds, and zod does not.
+  .overwrite((value) => value.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+  .check(z.iso.datetime({ offset: true, abort: true }))
   .refine(inUsableYears, reporting('invalid_instant'))
   .overwrite((value) => new Date(value).toISOString());
 
