@@ -27,8 +27,11 @@ export interface GlucoseRecord {
 }
 
 function rangeOf(concentration: number | null, status: number): Direction | null {
-  if (concentration === Infinity || hasBit(status, STATUS_BIT.tooHigh)) return 'high';
-  return concentration === -Infinity || hasBit(status, STATUS_BIT.tooLow) ? 'low' : null;
+  // An infinity outranks the status, whose two bits some makers' code has the wrong way round.
+  if (concentration === Infinity) return 'high';
+  if (concentration === -Infinity) return 'low';
+  if (hasBit(status, STATUS_BIT.tooHigh)) return 'high';
+  return hasBit(status, STATUS_BIT.tooLow) ? 'low' : null;
 }
 
 export const decodeGlucose = (bytes: Uint8Array): GlucoseRecord | null =>

@@ -1,4 +1,5 @@
 import type { Checkpoint } from '../devices/schema';
+import { MEASURABLE } from '../vitals/schema';
 import type { GlucoseContext, GlucoseRecord } from './glucose';
 import { addMinutes } from './packet';
 
@@ -29,9 +30,32 @@ export function assembleRecords(
     const localTime = measurement.baseTime && addMinutes(measurement.baseTime, offsetMinutes);
     byKey.set(seqKey, { ...measurement, localTime, seqKey, context: contexts.get(measurement.sequence) ?? null });
   }
-  const records = [...byKey.values()].sort((a, b) => a.sequence - b.sequence);
+  return oldestFirst(byKey.values(), renumbers);
+}
+
+function oldestFirst(distinct: Iterable<MeterRecord>, renumbers: boolean): MeterRecord[] {
+  const records = [...distinct].sort((a, b) => a.sequence - b.sequence);
   const newestIsFirst = renumbers && (records[0]?.localTime ?? '') > (records.at(-1)?.localTime ?? '');
   return newestIsFirst ? records.reverse() : records;
+}
+
+/** The first transfer, with the records and contexts that only the second brought. */
+export function mergeRecords(first: MeterRecord[], second: MeterRecord[], renumbers: boolean): MeterRecord[] {
+  const byKey = new Map(second.map((record) => [record.seqKey, record]));
+  for (const record of first) {
+    byKey.set(record.seqKey, { ...record, context: record.context ?? byKey.get(record.seqKey)?.context ?? null });
+  }
+  return oldestFirst(byKey.values(), renumbers);
+}
+
+const FALSE_HIGH_YEAR = 2037;
+
+/** A full Fora meter adds a HI dated 2037 that is no test. The other records show that its clock is nowhere near then. */
+export function withoutFalseHigh(records: MeterRecord[]): MeterRecord[] {
+  const yearOf = ({ baseTime }: MeterRecord): number => Number(baseTime?.slice(0, 4) ?? 0);
+  const isHigh = ({ range, mgdl }: MeterRecord): boolean => range === 'high' || (mgdl ?? 0) > MEASURABLE.glucose.high;
+  const others = records.filter((record) => !isHigh(record) || yearOf(record) !== FALSE_HIGH_YEAR);
+  return others.length > 0 && others.every((record) => yearOf(record) < FALSE_HIGH_YEAR - 1) ? others : records;
 }
 
 export const lacksContext = (record: MeterRecord): boolean => record.contextFollows && record.context === null;

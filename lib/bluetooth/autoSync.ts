@@ -50,7 +50,7 @@ export async function watchForMeters(
     (leftAloneUntil.get(advert.address) ?? '') <= now() && meterAt(advert) !== undefined;
 
   async function syncNext(signal: AbortSignal): Promise<void> {
-    const advert = await findNearby(radio, { service: SERVICE.glucose, accepts, withinMs: SCAN.lasts }, signal);
+    const advert = await findNearby(radio, { services: [SERVICE.glucose], accepts, withinMs: SCAN.lasts }, signal);
     const device = meterAt(advert);
     if (!device) return;
     let failed = false;

@@ -5,6 +5,7 @@ import { decodeDateTime } from '../../core/bluetooth/packet';
 import {
   checkpointAfter,
   lacksContext,
+  mergeRecords,
   recordsAfter,
   wholeRecords,
   type MeterRecord,
@@ -71,32 +72,29 @@ async function readBattery(link: Link): Promise<number | null> {
   return level !== undefined && level <= 100 ? level : null;
 }
 
-/** Asks a second time before doing without a promised context, since only the context tells a ketone test. */
-async function fetchWithContexts(channel: RecordChannel, from: number | null): Promise<Transfer> {
-  const transfer = await channel.fetch(from);
-  const split = transfer.records.find(lacksContext);
-  if (transfer.failure || !split || transfer.unasked) return transfer;
-  const second = await channel.fetch(split.sequence);
-  const contexts = new Map(second.records.map(({ seqKey, context }) => [seqKey, context]));
-  return {
-    ...transfer,
-    records: transfer.records.map((record) => ({
-      ...record,
-      context: record.context ?? contexts.get(record.seqKey) ?? null,
-    })),
-    failure: hasProblem(second.failure, 'refused') ? null : second.failure,
-  };
+/**
+ * Asks a second time before doing without a record, which the checkpoint would pass for good,
+ * or without a promised context, which alone tells a ketone test.
+ */
+async function fetchWhole(channel: RecordChannel, from: number | null, renumbers: boolean): Promise<Transfer> {
+  const first = await channel.fetch(from);
+  const split = first.records.find(lacksContext);
+  if (first.failure || first.unasked || !(first.short || split)) return first;
+  const second = await channel.fetch(split && !first.short ? split.sequence : from);
+  const failure = hasProblem(second.failure, 'refused') ? null : second.failure;
+  if (failure && first.short) return second;
+  return { ...first, records: mergeRecords(first.records, second.records, renumbers), failure };
 }
 
 /** Adds the records after `cursor` to the download, and throws if the transfer broke off. */
 async function receive(channel: RecordChannel, download: Download, cursor: Checkpoint | null): Promise<void> {
   const { renumbers } = download.identity;
   const from = renumbers ? null : (cursor?.sequence ?? null);
-  let transfer = await fetchWithContexts(channel, from);
+  let transfer = await fetchWhole(channel, from, renumbers);
   const lostItsPlace = transfer.failure
     ? transfer.failure.problem === 'refused'
     : !recordsAfter(cursor, transfer.records);
-  if (lostItsPlace && from !== null && !transfer.unasked) transfer = await fetchWithContexts(channel, null);
+  if (lostItsPlace && from !== null && !transfer.unasked) transfer = await fetchWhole(channel, null, renumbers);
 
   const newer = recordsAfter(cursor, transfer.records);
   download.malformed = Math.max(download.malformed, transfer.malformed);

@@ -72,7 +72,7 @@ export async function readInstrument(
   const { signal } = watcher;
   const advert = await findNearby(
     radio,
-    { service: source.service, accepts: () => true, withinMs: MEASURING_TIME },
+    { services: [source.service], accepts: () => true, withinMs: MEASURING_TIME },
     signal,
   );
   const packet = await withLink(radio, advert.address, watcher, (link) => lastPacket(link, source, signal));

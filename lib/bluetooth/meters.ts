@@ -1,4 +1,3 @@
-import { SERVICE } from '../../core/bluetooth/gatt';
 import { meterProtocol, type Advert } from '../../core/bluetooth/identity';
 import { awaitsFirstSync } from '../../core/devices/rules';
 import type { Device } from '../../core/devices/schema';
@@ -67,7 +66,7 @@ export const readNewMeter = (radio: Radio, advert: Advert, watcher: Watcher): Pr
 
 export async function pairMeter(download: Download, patientId: string): Promise<SyncResult> {
   const { hwId, name } = download.identity;
-  const advertisedName = download.advert.name?.replaceAll('\0', '').trim() || null;
+  const advertisedName = download.advert.name;
   return conclude(
     await pairDevice({ id: newId(), patientId, kind: 'glucometer', hwId, name, advertisedName }),
     download,
@@ -76,19 +75,16 @@ export async function pairMeter(download: Download, patientId: string): Promise<
 
 async function findAndDownload(radio: Radio, device: Device, watcher: Watcher): Promise<Download> {
   const strangers = new Set<string>();
-  const accepts = ({ address, name }: Advert): boolean => {
+  const accepts = (advert: Advert): boolean => {
+    const { address, name } = advert;
     if (strangers.has(address)) return false;
     if (hwIdAt(address)) return hwIdAt(address) === device.hwId;
-    return device.advertisedName === null || name === device.advertisedName;
+    return meterProtocol(advert) === 'standard' && (device.advertisedName === null || name === device.advertisedName);
   };
   // Some makers give all their meters one name, so a match is only a candidate until its serial has been read.
   for (;;) {
     watcher.onProgress({ step: 'searching' });
-    const advert = await findNearby(
-      radio,
-      { service: SERVICE.glucose, accepts, withinMs: SEARCH_TIME },
-      watcher.signal,
-    );
+    const advert = await findNearby(radio, { services: null, accepts, withinMs: SEARCH_TIME }, watcher.signal);
     try {
       const download = await downloadMeter(radio, advert, { ...watcher, expected: device, now });
       rememberAddress(advert.address, device.hwId);

@@ -120,7 +120,8 @@ export const phoneRadio: Radio = {
         if (!device) return;
         const { id: address, localName, name, rssi, serviceUUIDs } = device;
         const advertised = (serviceUUIDs ?? []).map((uuid) => uuid.toLowerCase());
-        onSeen({ address, name: localName ?? name, rssi: rssi ?? -100, services: advertised });
+        const unpadded = (localName ?? name)?.replaceAll('\0', '').trim() || null;
+        onSeen({ address, name: unpadded, rssi: rssi ?? -100, services: advertised });
       })
       .catch(fail);
     return () => void undo(manager().stopDeviceScan());

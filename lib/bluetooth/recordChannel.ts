@@ -1,7 +1,7 @@
 import { GATT, type Characteristic } from '../../core/bluetooth/gatt';
 import { decodeContext, decodeGlucose, type GlucoseContext, type GlucoseRecord } from '../../core/bluetooth/glucose';
 import { decodeRecordAnswer, OUTCOME, recordRequest } from '../../core/bluetooth/recordAccess';
-import { assembleRecords, type MeterRecord } from '../../core/bluetooth/records';
+import { assembleRecords, withoutFalseHigh, type MeterRecord } from '../../core/bluetooth/records';
 import { SECOND } from '../../core/time/instants';
 import { hasProblem, RadioError, type Link, type Stop } from './radio';
 import { listenFor, PATIENCE, retrying } from './waiting';
@@ -18,6 +18,8 @@ const SILENCE = {
 export interface Transfer {
   records: MeterRecord[];
   malformed: number;
+  /** Fewer different records came than the meter counted. */
+  short: boolean;
   /** The meter poured out its whole memory on subscription, and takes no requests. */
   unasked: boolean;
   /** Why the transfer broke off. `refused` is a meter that does not take this form of request. */
@@ -84,9 +86,16 @@ export class RecordChannel {
       if (!(error instanceof RadioError)) throw error;
       failure = error;
     }
-    const { measurements, contexts, malformed } = this.arrivals;
+    const { measurements, contexts, malformed, count } = this.arrivals;
     this.arrivals = noArrivals();
-    return { records: assembleRecords(measurements, contexts, this.options.renumbers), malformed, unasked, failure };
+    const records = assembleRecords(measurements, contexts, this.options.renumbers);
+    return {
+      records: withoutFalseHigh(records),
+      malformed,
+      short: records.length + malformed < (count ?? 0),
+      unasked,
+      failure,
+    };
   }
 
   close(): void {

@@ -3,6 +3,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { MEAL, STATUS_BIT } from '../../core/bluetooth/glucose';
 import { SFLOAT, toHex } from '../../core/bluetooth/packet';
 import { bloodTests, localAgo, NOW, SyncRig } from '../../tests/support/syncRig';
+import { SimulatedLink } from './simulated/link';
 import { storedRecord, type MeterTest } from './simulated/packets';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -48,6 +49,9 @@ describe('asking for records', () => {
     ['refuses everything until its PIN is entered', { unbondedOperations: 6 }],
     ['refuses requests until the subscriptions are active', { earlyRequests: 3 }],
     ['drops the link in the middle, twice', { dropsAfter: [4, 4] }],
+    ['loses a record on the way', { losesRecords: [1] }],
+    ['loses another record when asked again', { losesRecords: [1, 2] }],
+    ['loses a record, and then the link', { losesRecords: [1], dropsAfter: [11] }],
   ] as const)('reads each record once from a meter that %s', async (_, profile) => {
     const rig = new SyncRig({ ...structuredClone(profile as object), records: bloodTests(4) });
     expect((await rig.sync()).report.summary).toMatchObject({ readings: 4, complete: true });
@@ -86,6 +90,27 @@ describe('asking for records', () => {
     expect(rig.values()).toEqual([100, 101, 102, 103]);
   });
 
+  it('passes over the false HI of a full meter, which would hide every later test', async () => {
+    const falseHigh = storedRecord({
+      sequence: 999,
+      baseTime: '2037-01-01T00:00:00',
+      result: { sfloat: SFLOAT.plusInfinity },
+    });
+    const rig = new SyncRig({ records: [...bloodTests(2), falseHigh], requests: 'ignores_range' });
+    await rig.sync();
+    rig.meter.profile.records = [...bloodTests(3), falseHigh];
+    await rig.sync();
+    expect(rig.values()).toEqual([100, 101, 102]);
+  });
+
+  it('keeps a HI from a meter whose clock says 2037', async () => {
+    const rig = new SyncRig({
+      records: tests({ baseTime: '2036-12-31T20:00:00' }, { baseTime: '2037-01-01T08:00:00', result: 601 }),
+    });
+    await rig.sync();
+    expect(rig.values()).toEqual([100, 600]);
+  });
+
   it('reads 1,000 records and shows their progress', async () => {
     const rig = new SyncRig({ records: bloodTests(1000) });
     await rig.sync();
@@ -107,6 +132,16 @@ describe('a sync that cannot go on', () => {
     const rig = new SyncRig({ serial: '777', records: bloodTests(1) });
     await expect(rig.sync()).rejects.toMatchObject({ problem: 'other_meter' });
     expect(rig.meter.requests).toEqual([]);
+  });
+
+  it('touches nothing, which could raise a PIN dialog, when cancelled while connecting', async () => {
+    const rig = new SyncRig({ records: bloodTests(1) });
+    const read = vi.spyOn(SimulatedLink.prototype, 'read');
+    const caretaker = new AbortController();
+    const syncing = rig.sync(caretaker.signal);
+    caretaker.abort();
+    await expect(syncing).rejects.toMatchObject({ problem: 'cancelled' });
+    expect(read).not.toHaveBeenCalled();
   });
 
   it('keeps what came before it was cancelled', async () => {
@@ -163,6 +198,11 @@ describe('what a record becomes', () => {
   it.each([
     ['an infinity', { result: { sfloat: SFLOAT.plusInfinity } }, { result: { sfloat: SFLOAT.minusInfinity } }],
     ['a status bit', { statusBits: [STATUS_BIT.tooHigh] }, { statusBits: [STATUS_BIT.tooLow] }],
+    [
+      'an infinity with the opposite status bit',
+      { result: { sfloat: SFLOAT.plusInfinity }, statusBits: [STATUS_BIT.tooLow] },
+      { result: { sfloat: SFLOAT.minusInfinity }, statusBits: [STATUS_BIT.tooHigh] },
+    ],
     ['a figure past the range', { result: 601 }, { result: 9 }],
   ])('reads HI and LO sent as %s', async (_, high, low) => {
     const { readings } = await new SyncRig({ records: tests(high, low, { result: 600 }, { result: 20 }) }).sync();

@@ -68,14 +68,15 @@ export async function retrying<Value>(
 }
 
 export interface Search {
-  service: string;
+  /** Null also finds what advertises no service, at a cost in battery. */
+  services: string[] | null;
   accepts: (advert: Advert) => boolean;
   withinMs: number;
 }
 
 export async function findNearby(radio: Radio, search: Search, signal: AbortSignal): Promise<Advert> {
   const found = await listenFor<Advert | null>(signal, { ms: search.withinMs, then: null }, (resolve, reject) =>
-    radio.scan([search.service], (advert) => search.accepts(advert) && resolve(advert), reject),
+    radio.scan(search.services, (advert) => search.accepts(advert) && resolve(advert), reject),
   );
   if (!found) throw new RadioError('not_found');
   return found;
@@ -95,6 +96,7 @@ export const withLink = <Value>(
     const hangUp = (): void => void link.close();
     signal.addEventListener('abort', hangUp);
     try {
+      if (signal.aborted) throw new RadioError('cancelled');
       return await retrying(
         PATIENCE.bonding,
         signal,

@@ -85,7 +85,9 @@ describe("a meter's sync", () => {
     await admin.call('reportSync', { id: meter.id, body: syncReport({ declinedKeys: ['1', '2'] }) });
     expect(await outcomes(admin, meter, '1', '3')).toEqual(['repeated', 'stored']);
     await admin.call('unpairDevice', { id: meter.id });
-    expect(await outcomes(admin, (await pairMeter(admin, patient)).body, '2')).toEqual(['repeated']);
+    expect(await outcomes(admin, (await pairMeter(admin, patient, 'MAKER / model / 1')).body, '2')).toEqual([
+      'repeated',
+    ]);
     expect(await admin.readings(patient)).toHaveLength(1);
   });
 
