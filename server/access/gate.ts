@@ -15,6 +15,11 @@ const LATE_ENTRY_GRACE = DAY;
 
 export const notFound = (): Refusal => new Refusal('not_found', { status: 404 });
 
+function authorOf(type: RecordType, record: Records[RecordType]): string | undefined {
+  if (type === 'reading') return (record as Records['reading']).enteredBy;
+  return 'byStaff' in record ? record.byStaff : undefined;
+}
+
 /** The second half of the gate: which records may this caller reach? Inside a write it also takes their locks. */
 export class Gate {
   readonly #opened = new Map<string, Records[RecordType]>();
@@ -43,7 +48,7 @@ export class Gate {
 
   async view<Type extends RecordType>(type: Type, record: Records[Type]): Promise<Records[Type] | undefined> {
     const patients = type === 'patient' ? [record as Patient] : await this.#patients(patientIdsOf(type, record));
-    const scopes = patients.map((patient) => this.#scopeOf(patient));
+    const scopes = patients.map((patient) => this.#scopeOf(patient, authorOf(type, record)));
     return viewOf(this.viewer, type, record, scopes);
   }
 
@@ -70,9 +75,10 @@ export class Gate {
   /** Narrows in SQL so that pages are full; `viewOf` still decides. */
   #candidates<Type extends RecordType>(type: Type, archivedToo: boolean): Selection<Type> {
     const { viewer } = this;
-    const caretaker = viewer.kind === 'staff' && viewer.staff.role === 'caretaker' && `%"${viewer.staff.id}"%`;
+    const caretakerId = viewer.kind === 'staff' && viewer.staff.role === 'caretaker' && viewer.staff.id;
+    const namesCaretaker = `%"${caretakerId}"%`;
     let patients = anyTable(this.db).selectFrom('patient').where('facilityId', '=', viewer.facility.id);
-    if (caretaker) patients = patients.where('caretakerIds', 'like', caretaker);
+    if (caretakerId) patients = patients.where('caretakerIds', 'like', namesCaretaker);
     if (!archivedToo) patients = patients.where('archived', '=', false);
     const patientIds = patients.select('id');
 
@@ -80,9 +86,12 @@ export class Gate {
     if (type === 'patient') query = patients;
     else if (type !== 'alert' && !isFacilityWide(type)) query = query.where('patientId', 'in', patientIds);
     else query = query.where('facilityId', '=', viewer.facility.id);
-    if (type === 'alert' && caretaker) {
+    if (type === 'alert' && caretakerId) {
       query = query.where((row) =>
-        row.or([row('patientId', 'in', patientIds), row('recipientIds', 'like', caretaker)]),
+        row.or([
+          row('patientId', 'in', patientIds),
+          row('recipientIds', 'like', namesCaretaker).and(row('urgent', '=', true).or('authorId', '=', caretakerId)),
+        ]),
       );
     }
     return query.selectAll() as unknown as Selection<Type>;
@@ -107,9 +116,11 @@ export class Gate {
     return patients;
   }
 
-  #scopeOf(patient: Patient): PatientScope {
+  /** A former caretaker's grace covers their own entries, not a colleague's. */
+  #scopeOf(patient: Patient, authorId: string | undefined): PatientScope {
     const { viewer, write } = this;
     if (!this.acceptsLateEntries || !write || viewer.kind !== 'staff') return patient;
+    if (authorId && authorId !== viewer.staff.id) return patient;
     const unassignedAt = patient.unassignedAt[viewer.staff.id];
     const inGrace = unassignedAt !== undefined && elapsed(unassignedAt, write.now) < LATE_ENTRY_GRACE;
     return inGrace ? { ...patient, caretakerIds: [viewer.staff.id] } : patient;

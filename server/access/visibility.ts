@@ -25,8 +25,12 @@ export const seesPatient = (viewer: Viewer, patient: PatientScope): boolean =>
   patient.facilityId === viewer.facility.id &&
   (viewer.staff.role === 'admin' || patient.caretakerIds.includes(viewer.staff.id));
 
+/** Beyond a patient's own staff, an alert concerns its author and those to whom it was sent as urgent. */
+const concerns = ({ recipientIds, urgent, authorId }: Alert, staffId: string): boolean =>
+  recipientIds.includes(staffId) && (urgent || authorId === staffId);
+
 function roomKindAndTime(viewer: Viewer, alert: Alert): Alert | undefined {
-  if (viewer.kind === 'staff' && !alert.recipientIds.includes(viewer.staff.id)) return undefined;
+  if (viewer.kind === 'staff' && !concerns(alert, viewer.staff.id)) return undefined;
   const recipientIds = viewer.kind === 'staff' ? [viewer.staff.id] : [];
   const hidden = { patientId: null, facts: null, sourceId: null, authorId: null, note: null, resolution: null };
   return { ...alert, ...hidden, detail: '', recipientIds };

@@ -67,6 +67,8 @@ export const signInRoutes: Route[] = [
     const replacing = await hasPassword(db, email);
     const provedByCode = kind === 'code' && elapsed(createdAt, now) < CODE_LIFETIME;
     if (replacing && !provedByCode && !(await passwordMatches(db, email, body.currentPassword ?? ''))) {
+      // A repeat, whose first answer was lost, names a current password that has since been replaced.
+      if (await passwordMatches(db, email, body.password)) return;
       throw new Refusal('wrong_current_password', { field: 'currentPassword' });
     }
     const fresh = { hash: await hash(body.password) };

@@ -23,13 +23,14 @@ export function createRateLimits(app: FastifyInstance): (call: Call, admitted: A
 
   const perHolder = limit(10_000, MINUTE);
   const perNetworkAddress = limit(3000, MINUTE);
+  const passwordTries = limit(20, 10 * MINUTE);
   const perEmail = new Map<Call, typeof perHolder>([
     [calls.requestCode, limit(12, HOUR)],
-    [calls.verifyPassword, limit(20, 10 * MINUTE)],
+    [calls.verifyPassword, passwordTries],
   ]);
 
   return async (call, { actor, request, body }) => {
-    if (actor) return perHolder(request, actor.token.holder);
+    if (actor) return (call === calls.setPassword ? passwordTries : perHolder)(request, actor.token.holder);
     if (call === calls.health) return;
     await perNetworkAddress(request, request.ip);
     await perEmail.get(call)?.(request, (body as { email: string }).email);

@@ -88,22 +88,28 @@ function originOf({ actor, enteredAt }: Admitted, gate: Gate | undefined, now: I
 }
 
 /** Nothing, when the first attempt took the subject out of the caller's sight. */
-async function currentView({ subject }: Call, { actor, id = '' }: Admitted, db: Database): Promise<unknown> {
-  if (!subject || (actor?.kind !== 'staff' && actor?.kind !== 'station')) return undefined;
+async function currentView({ subject, path }: Call, { actor, id = '' }: Admitted, db: Database): Promise<unknown> {
+  if (actor?.kind !== 'staff' && actor?.kind !== 'station') return undefined;
+  if (!subject) return actor.kind === 'staff' && path.startsWith('/me/') ? actor.staff : undefined;
   const record = await findRecord(db, subject, id);
   return record && new Gate(actor, db).view(subject, record);
+}
+
+/** The path is part of it, so that a key used for two different writes loses neither. */
+function onceOnlyKey({ method, path }: Call, { actor, id, body, idempotencyKey }: Admitted): string | undefined {
+  if (!idempotencyKey) return undefined;
+  const isKnownByItsIds = body instanceof Object && ('id' in body || 'items' in body);
+  return isKnownByItsIds ? undefined : `request ${actorIdOf(actor)} ${idempotencyKey} ${method} ${path} ${id ?? ''}`;
 }
 
 /** A handler inside one transaction. A repeated `Idempotency-Key` skips it and answers with the subject as it now is. */
 export const onWrite = <C extends Call>(call: C, handler: (context: WriteContext<C>) => Answer<C>): Route => ({
   call,
   handle(admitted, { commit }) {
-    const actorId = actorIdOf(admitted.actor);
-    // A create is known by its id.
-    const key = 'creates' in call ? undefined : call.subject && admitted.idempotencyKey;
-    return commit(actorId, async (write) => {
+    const key = onceOnlyKey(call, admitted);
+    return commit(actorIdOf(admitted.actor), async (write) => {
       const { db, now } = write;
-      if (key && !(await claimKey(db, `request ${actorId} ${key}`))) return currentView(call, admitted, db);
+      if (key && !(await claimKey(db, key))) return currentView(call, admitted, db);
       const { gate, subject } = await passGate(call, admitted, db, write);
       const origin = originOf(admitted, gate, now);
       return handler({ gate, subject, db, now, write, origin, ...admitted } as unknown as WriteContext<C>);

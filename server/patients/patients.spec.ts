@@ -30,6 +30,23 @@ it('answers a replayed edit with the patient as they now are', async () => {
   expect((await edit({ room: '7' }, first)).body.room).toBe('9');
 });
 
+it("keeps an edit whose key was used for another patient's", async () => {
+  const headers = { 'idempotency-key': newId() };
+  await edit({ room: '7' }, headers);
+  const { id } = await admin.addPatient();
+  expect((await admin.call('editPatient', { id, headers, body: { room: '8' } })).room).toBe('8');
+});
+
+it('does not restart a shift on a replay, and still answers each row of a replayed batch', async () => {
+  const headers = { 'idempotency-key': newId() };
+  await admin.call('setShift', { headers, body: { on: true } });
+  await admin.call('setShift', { body: { on: false } });
+  expect(await admin.call('setShift', { headers, body: { on: true } })).toMatchObject({ shiftEndsAt: null });
+  const batch = { headers, body: { items: [admin.reading(patient, 100)] } };
+  await admin.call('addReadings', batch);
+  expect((await admin.call('addReadings', batch)).items).toMatchObject([{ outcome: 'repeated' }]);
+});
+
 it.each([
   [{ name: 'x'.repeat(201) }, 'name', 'Use at most 200 characters'],
   [{ name: 'a\0b' }, 'name', 'The text contains a character that cannot be stored'],
@@ -67,6 +84,33 @@ it('tells a caretaker when their patients change', async () => {
   await admin.call('assignCaretakers', { id: patient.id, body: { staffIds: [] } });
   await next('scope');
   expect(await caretaker.list('listPatients')).toEqual([]);
+});
+
+it("leaves a former caretaker only the room of urgent alerts and their own, and no say in a colleague's marks", async () => {
+  const caretaker = await admin.addCaretaker([patient]);
+  await admin.addReading(patient, 300);
+  const [ordinary] = await caretaker.alerts();
+  await admin.addReading(patient, 40);
+  const order = await admin.create('addMedication', {
+    patientId: patient.id,
+    name: 'paracetamol',
+    dose: '500 mg',
+    asNeeded: { minGapHours: 0, maxPerDay: 4 },
+    startDate: '2020-01-01',
+  });
+  const mark = (staff) =>
+    staff.create('markDose', { medicationId: order.id, status: 'skipped', dueAt: server.now(), at: server.now() });
+  const colleagues = await mark(admin);
+  await admin.call('assignCaretakers', { id: patient.id, body: { staffIds: [] } });
+  await caretaker.addReading(patient, 200);
+
+  expect(await caretaker.alerts()).toMatchObject([
+    { kind: 'vital_high', patientId: null },
+    { kind: 'vital_low', patientId: null },
+  ]);
+  expect((await caretaker.send('handleAlert', { id: ordinary.id, body: { status: 'acknowledged' } })).status).toBe(404);
+  const retract = async ({ id }) => (await caretaker.send('retractDoseMark', { id, body: { reason: 'Error' } })).status;
+  expect([await retract(colleagues), await retract(await mark(caretaker))]).toEqual([404, 200]);
 });
 
 it('refuses a request that is too large or no JSON', async () => {
