@@ -10,6 +10,7 @@ import {
   type FlatListProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TYPE_SCALE } from '../../lib/theme/tokens';
 import { useWording } from '../../lib/wording';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -67,6 +68,24 @@ export function List<Item>(list: FlatListProps<Item> & { ref?: Ref<FlatList<Item
   );
 }
 
+/** Who is signed in on a shared phone, where a header has no room for the name. */
+function Initials({ name }: { name: string }): ReactNode {
+  const { t } = useWording();
+  const [first, ...others] = name.split(/\s+/).map(([letter]) => letter);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('kit.signedInAs', { name })}
+      className="mr-2 h-8 w-8 items-center justify-center rounded-full border border-outline"
+    >
+      <Text bold color="muted" allowFontScaling={false} style={TYPE_SCALE.caption}>
+        {[first, others.at(-1)].join('').toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
 function Header({ title, subtitle, tab, root, actions }: ScreenProps): ReactNode {
   const { t } = useWording();
   const signedInAs = useContext(ScreenExtras)?.signedInAs;
@@ -86,6 +105,7 @@ function Header({ title, subtitle, tab, root, actions }: ScreenProps): ReactNode
         ) : null}
       </View>
       {actions}
+      {signedInAs && caption !== signedInAs ? <Initials name={signedInAs} /> : null}
       {tab && (
         <IconButton icon="settings-outline" label={t('settings.title')} onPress={() => router.push('/settings')} />
       )}

@@ -23,6 +23,12 @@ interface OverlayState {
 
 export const useOverlays = create<OverlayState>(() => ({ question: null, message: null, hosts: [] }));
 
+/** Either may name a patient, which the next person to hold the phone must not see. */
+export function clearOverlays(): void {
+  useOverlays.getState().question?.answer(false);
+  useOverlays.setState({ message: null });
+}
+
 /** Asks in a dialog. Dismissing it answers no. */
 export function confirm(question: Question): Promise<boolean> {
   useOverlays.getState().question?.answer(false);

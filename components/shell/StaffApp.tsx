@@ -6,6 +6,7 @@ import { PasswordOffer } from '../accounts/PasswordOffer';
 import { AlertBanners } from '../alerts/AlertBanners';
 import { AlertServices } from '../alerts/AlertServices';
 import { MeterAutoSync } from '../devices/MeterAutoSync';
+import { clearOverlays } from '../kit/overlayStore';
 import { ScreenExtras } from '../kit/Screen';
 import { DoseReminders } from '../medicines/DoseReminders';
 import { SyncStatus } from '../offline/SyncStatus';
@@ -23,6 +24,8 @@ export function StaffApp({ startAtPatients }: { startAtPatients: boolean }): Rea
   const { name } = useStaff();
   const { colors } = useTheme();
   const extras = useMemo(() => ({ notices: NOTICES, signedInAs: name }), [name]);
+
+  useEffect(() => clearOverlays, []);
 
   // Phones are shared, and the next person must not land on the screen that the last one left.
   useEffect(() => {

@@ -61,7 +61,10 @@ it('changes a password, and gives the next person Patients after a sign-out', as
   await see(page, 'Password saved');
   await server.client().call('verifyPassword', { body: { email: admin.email, password: 'a newer password' } });
 
+  await page.getByRole('img', { name: 'Signed in as Test Admin' }).waitFor();
   await button(page, 'Sign out').click();
+  await see(page, 'Send code');
+  expect(await text(page, 'Password saved').count()).toBe(0);
   await field(page, 'Email').fill(caretaker.email);
   await button(page, 'Send code').click();
   await field(page, 'Six-digit code').fill(TEST_CODE);

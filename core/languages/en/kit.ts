@@ -8,6 +8,7 @@ export const kit = {
   },
   notFound: { title: 'There is no such page', message: 'The link may be old or mistyped.' },
   toPatients: 'Go to Patients',
+  signedInAs: 'Signed in as {{name}}',
   choose: 'Choose',
   clearSearch: 'Clear search',
   clearDate: 'Clear date',

@@ -10,6 +10,7 @@ export const kit: typeof english = {
   },
   notFound: { title: 'Esta página no existe', message: 'El enlace puede ser antiguo o estar mal escrito.' },
   toPatients: 'Ir a Pacientes',
+  signedInAs: 'Sesión de {{name}}',
   choose: 'Elegir',
   clearSearch: 'Borrar la búsqueda',
   clearDate: 'Borrar la fecha',
