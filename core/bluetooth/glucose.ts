@@ -3,7 +3,7 @@ import { addMinutes, DATE_TIME_BYTES, decodeDateTime, decodeWith, hasBit, toHex,
 
 export const GLUCOSE_FLAG = { offset: 0, concentration: 1, molPerLitre: 2, status: 3, contextFollows: 4 } as const;
 export const STATUS_BIT = { batteryLow: 0, sampleTooSmall: 2, tooHigh: 5, tooLow: 6, timeFault: 11 } as const;
-export const CONTROL_SOLUTION = { type: 10, location: 4 } as const;
+const CONTROL_SOLUTION = { type: 10, location: 4 } as const;
 /** Bits 1-4 and 7-10: the strip, the sample, the temperature or the sensor failed. */
 const FAILURE_BITS = 0b0111_1001_1110;
 const MGDL_PER_MMOLL = 18;

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import * as field from '../api/fields';
 import type { Instant } from '../time/instants';
 
-export const DEVICE_KINDS = ['glucometer', 'wearable'] as const;
+const DEVICE_KINDS = ['glucometer', 'wearable'] as const;
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
 
 /** Ten times the memory of the largest meters. */
-export const MAX_METER_RECORDS = 10_000;
+const MAX_METER_RECORDS = 10_000;
 const MAX_COUNT = 1_000_000_000;
 
 const count = z.int().min(0).max(MAX_COUNT);

@@ -18,13 +18,20 @@ const UNRESOLVED: AlertStatus[] = ['open', 'acknowledged'];
 
 export const alertRoutes: Route[] = [
   // Each query is shaped to follow an index in order, so that years of resolved alerts are neither sorted nor read.
-  onRequest(calls.listAlerts, async ({ gate, query: { status, patientId, after } }) => {
+  onRequest(calls.listAlerts, async ({ actor, gate, db, query: { status, patientId, after } }) => {
+    const archived = db
+      .selectFrom('patient')
+      .select('id')
+      .where('facilityId', '=', actor.facility.id)
+      .where('archived', '=', true);
     const having = (statuses: AlertStatus[]): Promise<Alert[]> =>
       gate.list('alert', (all) => {
         const page = pages.select(patientId ? all.where('patientId', '=', patientId) : all, after);
+        // An entry that arrives after archiving can still raise an alert, which must be seen.
+        if (!statuses.includes('resolved')) return page.where('status', 'in', statuses);
         // Named as an exclusion, the status no longer draws SQLite from the patient's index to the facility's.
-        if (patientId && statuses.includes('resolved')) return page.where('status', 'not in', UNRESOLVED);
-        return page.where('status', 'in', statuses);
+        if (patientId) return page.where('status', 'not in', UNRESOLVED);
+        return page.where('status', '=', 'resolved').where('patientId', 'not in', archived);
       });
     if (status) return pages.pageOf(await having(status === 'unresolved' ? UNRESOLVED : [status]));
     const both = [...(await having(UNRESOLVED)), ...(await having(['resolved']))];

@@ -72,6 +72,8 @@ it('hides an archived patient, keeps the history, and notes when they were absen
   const left = server.now(-HOUR);
   await edit({ archived: true }, { [ENTERED_AT_HEADER]: left });
   expect(await admin.list('listPatients')).toEqual([]);
+  expect(await admin.alerts()).toEqual([]);
+  expect(await admin.alerts(patient)).toHaveLength(1);
   expect(await admin.list('listPatients', { query: { archived: true } })).toHaveLength(1);
   expect((await edit({ archived: false })).body.absences).toEqual([{ from: left, to: expect.any(String) }]);
   expect(await admin.readings(patient)).toHaveLength(1);
