@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { identifyMedicine, precautionsOf } from '../../core/drugs/medicine';
+import { identifyMedicine, precautionsFor } from '../../core/drugs/medicine';
 import type { Named } from '../../core/drugs/schema';
 import { namesIn } from '../../core/drugs/wording';
 import { useWording } from '../../lib/wording';
@@ -9,7 +9,7 @@ import { Card, Divider, Section, Text } from '../kit';
 export function Precautions({ medicine }: { medicine: Named }): ReactNode {
   const { t, language } = useWording();
   const identified = identifyMedicine(medicine);
-  const sentences = precautionsOf(identified, language);
+  const sentences = precautionsFor(medicine, language);
   return (
     <Section title={t('allergies.drugs.precautions')}>
       <Card>

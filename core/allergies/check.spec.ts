@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { CLASSES, INGREDIENTS, membersOf, PRODUCTS } from '../drugs/catalogue';
 import { recognise } from '../drugs/correction';
+import { precautionsFor } from '../drugs/medicine';
 import { i18n } from '../languages';
 import { checkAllergies } from './check';
 import { describeAllergy, explainConflict } from './wording';
@@ -142,6 +143,28 @@ it('lists blocks before cautions, and what it could not check beside them', () =
 it('says what a misspelt medicine was taken for', () => {
   expect(check('latex', 'metfromin')).toMatchObject({ verdict: 'clear', correctedTo: ['metformin'] });
   expect(check('latex', 'Lazix')).toMatchObject({ verdict: 'unchecked', correctedTo: ['furosemide'] });
+});
+
+describe('a real name that the catalogue lacks', () => {
+  it.each(['Clinidine', 'Chromelin'])('is never cleared as its look-alike, nor given its precautions: %s', (name) => {
+    expect([verdictOf('latex', name), verdictOf(name, 'metformin')]).toEqual(['unchecked', 'unchecked']);
+    expect(precautionsFor({ name }, 'en')).toEqual([]);
+  });
+
+  it.each([
+    ['lysine', 'lisinopril'],
+    ['methionine', 'methylphenidate'],
+    ['glimepiride', 'avanafil'],
+    ['loratadine', 'cladribine'],
+    ['ciprofloxacin', 'Ceprotin'],
+  ])('raises no alarm from a far likeness: %s and %s', (text, name) => {
+    expect(verdictOf(text, name)).toBe('unchecked');
+  });
+
+  it('warns from a near likeness, and says that it guessed', () => {
+    const [conflict] = check('Demoral', 'meperidine').conflicts;
+    expect(explainConflict(conflict, wordsIn('en'))).toMatch(/^An unknown name .* contains meperidine\.$/);
+  });
 });
 
 it.each([

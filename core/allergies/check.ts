@@ -17,6 +17,8 @@ export interface Checkable {
 
 export interface Conflict<Allergy extends Checkable = Checkable> extends Link {
   allergy: Allergy;
+  /** One of the two texts holds a name that was only guessed at. */
+  guessed: boolean;
 }
 
 export interface AllergyCheck<Allergy extends Checkable = Checkable> {
@@ -94,7 +96,7 @@ export function checkAllergies<Allergy extends Checkable>(
       ...ofClasses.flatMap(({ links }) => links),
       ...linksByName(allergy, allergen, medicine, drug),
     ]);
-    if (link) found.push({ ...link, allergy });
+    if (link) found.push({ ...link, allergy, guessed: link.why !== 'sameName' && (allergen.guessed || drug.guessed) });
     const isInDoubt = !allergen.complete || mayMeanAConflict(allergens, drug);
     if (isInDoubt && link?.level !== 'block') unknownAllergies.push(allergy);
     unknownMedicine ||= ofClasses.some(({ inDoubt }) => inDoubt);

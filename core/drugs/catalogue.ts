@@ -1,3 +1,4 @@
+import { remembering } from '../remembering';
 import allergens from './data/allergens.json';
 import classes from './data/classes.json';
 import brain from './data/ingredients/brain.json';
@@ -50,11 +51,14 @@ export const classWithId = (id: string): DrugClass | undefined => classesById().
 
 export const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
 
+const lineages = remembering<string[]>(INGREDIENTS.length + OTHER_ALLERGENS.length + CLASSES.length);
+
 /** A substance's name or a class's id, then every class that holds it, nearest first. */
-export function lineageOf(id: string): string[] {
-  const parents = (substanceNamed(id) ?? classWithId(id))?.classes ?? [];
-  return distinct([id, ...parents.flatMap(lineageOf)]);
-}
+export const lineageOf = (id: string): readonly string[] =>
+  lineages(id, () => {
+    const parents = (substanceNamed(id) ?? classWithId(id))?.classes ?? [];
+    return distinct([id, ...parents.flatMap(lineageOf)]);
+  });
 
 const members = lazily(() => {
   const byClass = new Map(CLASSES.map(({ id }): [string, string[]] => [id, []]));

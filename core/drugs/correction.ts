@@ -1,6 +1,7 @@
+import { groupBy } from '../groupBy';
 import { distinct, lazily } from './catalogue';
 import { allTerms, termSounding } from './lexicon';
-import { soundOf, typosBetween } from './spelling';
+import { consonantsOf, soundOf, typosBetween } from './spelling';
 
 export interface Reading {
   /** The known sounds that a word may stand for; none when it is unknown. */
@@ -14,30 +15,30 @@ export const UNKNOWN: Reading = { sounds: [], sure: false };
 const SHORTEST_CORRECTED = 5;
 const SHORTEST_SURE = 8;
 const SHORTEST_WITH_TWO_TYPOS = 8;
+/** Related medicines share their endings, so it is the first letters that tell one name from another. */
+const OPENING = 3;
+
+interface KnownWord {
+  spelling: string;
+  sound: string;
+  isGeneric: boolean;
+}
 
 const vocabulary = lazily(() => {
-  const spellings = new Set<string>();
-  const sounds = new Set<string>();
-  const genericSounds = new Set<string>();
-  for (const { phrase, sounds: ofPhrase, term } of allTerms()) {
-    for (const word of phrase.split(' ')) spellings.add(word);
-    for (const sound of ofPhrase) {
-      sounds.add(sound);
-      if (!term.isBrand) genericSounds.add(sound);
-    }
-  }
-  const byInitial = new Map<string, string[]>();
-  for (const sound of [...sounds].filter(({ length }) => length >= SHORTEST_CORRECTED)) {
-    if (!byInitial.get(sound.charAt(0))?.push(sound)) byInitial.set(sound.charAt(0), [sound]);
-  }
-  return { spellings, sounds, genericSounds, byInitial };
+  const words = allTerms().flatMap(({ phrase, sounds, term }) =>
+    phrase
+      .split(' ')
+      .map((spelling, at): KnownWord => ({ spelling, sound: sounds[at] ?? '', isGeneric: !term.isBrand })),
+  );
+  const correctable = words.filter(({ sound }) => sound.length >= SHORTEST_CORRECTED);
+  return { bySound: groupBy(words, ({ sound }) => sound), byInitial: groupBy(correctable, ({ sound }) => sound[0]) };
 });
 
 /** A word as the catalogue spells it, or as another language does. Brands have no other spellings. */
 export function recognise(word: string): Reading | undefined {
-  const { spellings, sounds, genericSounds } = vocabulary();
   const sound = soundOf(word);
-  return sounds.has(sound) ? { sounds: [sound], sure: spellings.has(word) || genericSounds.has(sound) } : undefined;
+  const alike = vocabulary().bySound.get(sound);
+  return alike && { sounds: [sound], sure: alike.some(({ spelling, isGeneric }) => isGeneric || spelling === word) };
 }
 
 function meaningOf(sound: string): string {
@@ -45,27 +46,41 @@ function meaningOf(sound: string): string {
   return term ? [...term.ingredients, ...term.classes].join() : sound;
 }
 
+const soundsOf = (words: KnownWord[]): string[] => distinct(words.map(({ sound }) => sound));
 const agree = (sounds: string[]): boolean => distinct(sounds.map(meaningOf)).length === 1;
 
+const isWithin = (typos: number, typed: string, known: string): boolean =>
+  Math.abs(known.length - typed.length) <= typos && typosBetween(typed, known) <= typos;
+
 /**
- * Reads a misspelt or cut-off word, keeping its first letter: iodine is not Lodine. Only a long generic name is
- * corrected with confidence, since a short word or a brand is often one letter from a real, unlisted medicine.
+ * Reads a misspelt or cut-off word, keeping its first letter: iodine is not Lodine. A real medicine that the catalogue
+ * lacks is often close to one that it has, so only the slips that people make are corrected: one letter, the
+ * vowels, or two letters after the opening of a long generic name. Few of those are corrected with confidence.
  */
 export function correct(word: string): Reading {
   if (word.length < SHORTEST_CORRECTED) return UNKNOWN;
+  const { bySound, byInitial } = vocabulary();
   const sound = soundOf(word);
-  const { sounds, genericSounds, byInitial } = vocabulary();
-  const isGeneric = (known: string): boolean => genericSounds.has(known);
-  const candidates = byInitial.get(sound.charAt(0)) ?? [];
-  const within = (typos: number, among = candidates): string[] =>
-    among.filter((known) => Math.abs(known.length - sound.length) <= typos && typosBetween(sound, known) <= typos);
+  const candidates = byInitial.get(sound[0]) ?? [];
+  const opensAlike = (known: KnownWord): boolean =>
+    known.isGeneric && known.spelling.startsWith(word.slice(0, OPENING));
+  const isSlip = (known: KnownWord): boolean =>
+    isWithin(1, word, known.spelling) ||
+    (word[0] === known.spelling[0] && consonantsOf(sound) === consonantsOf(known.sound)) ||
+    (known.isGeneric && isWithin(1, sound, known.sound)) ||
+    (opensAlike(known) && sound.length >= SHORTEST_WITH_TWO_TYPOS);
 
-  const near = within(1);
-  const completions = candidates.filter((known) => known.startsWith(sound) && isGeneric(known));
-  const readings = near.length === 0 && agree(completions) ? completions : near;
-  if (readings.length === 0)
-    return sound.length >= SHORTEST_WITH_TWO_TYPOS ? { sounds: within(2), sure: false } : UNKNOWN;
+  const nearby = candidates.filter((known) => isWithin(2, sound, known.sound));
+  const slips = nearby.filter(isSlip);
+  const closest = slips.filter((known) => isWithin(1, sound, known.sound));
+  const completions = candidates.filter((known) => opensAlike(known) && known.sound.startsWith(sound));
+  const readings = closest.length === 0 && agree(soundsOf(completions)) ? completions : closest;
+  if (readings.length === 0) return { sounds: soundsOf(slips), sure: false };
 
-  const hasNoRival = (): boolean => agree([...completions, ...within(2), ...within(1, [...sounds])]);
-  return { sounds: readings, sure: word.length >= SHORTEST_SURE && readings.some(isGeneric) && hasNoRival() };
+  const hasNoRival = (): boolean =>
+    agree([...soundsOf([...completions, ...nearby]), ...[...bySound.keys()].filter((key) => isWithin(1, sound, key))]);
+  return {
+    sounds: soundsOf(readings),
+    sure: word.length >= SHORTEST_SURE && readings.some(opensAlike) && hasNoRival(),
+  };
 }

@@ -1,4 +1,5 @@
 import type { Language } from '../languages';
+import { fold } from '../text/fold';
 import { classWithId, distinct, lineageOf, PRECAUTIONS, substanceNamed } from './catalogue';
 import { resolve, type Resolution } from './resolve';
 import type { Meaning, Named } from './schema';
@@ -10,8 +11,10 @@ const lineagesOf = ({ ingredients, classes }: Meaning): string[] =>
   distinct([...ingredients, ...classes].flatMap(lineageOf));
 
 /** `classId` is an id in `data/classes.json`. */
-export const isInClass = (medicine: Named, classId: string): boolean =>
-  lineagesOf(identifyMedicine(medicine)).includes(classId);
+export function isInClass(medicine: Named, classId: string): boolean {
+  const { ingredients, classes } = identifyMedicine(medicine);
+  return [...ingredients, ...classes].some((id) => lineageOf(id).includes(classId));
+}
 
 export const isInsulin = (medicine: Named): boolean => isInClass(medicine, 'insulins');
 
@@ -25,6 +28,10 @@ export function sharedIngredients(first: Named, second: Named): string[] {
   return identifyMedicine(first).ingredients.filter((ingredient) => ingredients.includes(ingredient));
 }
 
+/** Also true of a name that the catalogue lacks, when it is typed alike. */
+export const isSameMedicine = (first: Named, second: Named): boolean =>
+  sharedIngredients(first, second).length > 0 || fold(first.name) === fold(second.name);
+
 export function precautionsOf(meaning: Meaning, language: Language): string[] {
   const keys = [...lineagesOf(meaning), ...meaning.contains].flatMap(
     (id) => (substanceNamed(id) ?? classWithId(id))?.precautions ?? [],
@@ -32,9 +39,11 @@ export function precautionsOf(meaning: Meaning, language: Language): string[] {
   return distinct(keys).flatMap((key) => PRECAUTIONS[key]?.[language] ?? []);
 }
 
-/** One sentence each; none for a medicine that the catalogue lacks. */
-export const precautionsFor = (medicine: Named, language: Language): string[] =>
-  precautionsOf(identifyMedicine(medicine), language);
+/** One sentence each; none for a medicine that the catalogue lacks, or can only guess at. */
+export function precautionsFor(medicine: Named, language: Language): string[] {
+  const identified = identifyMedicine(medicine);
+  return identified.guessed ? [] : precautionsOf(identified, language);
+}
 
 /** What the catalogue says of a medicine besides its precautions. A combination has no brands or code of its own. */
 export function factsAbout(

@@ -1,4 +1,5 @@
 import { MAX_NAME } from '../api/fields';
+import { remembering } from '../remembering';
 import { distinct, ingredientCoded, lineageOf, substanceNamed } from './catalogue';
 import { correct, recognise, UNKNOWN, type Reading } from './correction';
 import cues from './data/words.json';
@@ -12,6 +13,8 @@ export interface Resolution extends Meaning {
   unknownWords: string[];
   /** A misspelt or cut-off word was read as a known one. */
   corrected: boolean;
+  /** Such a word may as well be a name that the catalogue lacks. */
+  guessed: boolean;
   /** The text names something, or says "no allergies", and no part of it is unknown or a guess. */
   complete: boolean;
 }
@@ -112,17 +115,12 @@ function resolveAfresh({ name, rxcui }: Named, side: Side): Resolution {
   const guessed = words.some(({ corrected, sure }) => corrected && !sure);
   const complete = namesSomething && unknownWords.length === 0 && !guessed && name.length <= MAX_NAME;
   const corrected = words.some((word) => word.corrected);
-  return { ingredients, classes, contains, terms, unknownWords, corrected, complete };
+  return { ingredients, classes, contains, terms, unknownWords, corrected, guessed, complete };
 }
 
 // Schedules and insights ask about the same few hundred names many times over.
-const remembered = new Map<string, Resolution>();
+const remembered = remembering<Resolution>(MAX_REMEMBERED);
 
 /** Resolves a text, and its code if it has one. Text past a name's limit counts as unknown. The result is shared. */
-export function resolve(named: Named, side: Side): Resolution {
-  const key = `${side} ${named.rxcui} ${named.name.slice(0, MAX_NAME + 1)}`;
-  const resolution = remembered.get(key) ?? resolveAfresh(named, side);
-  if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-  remembered.set(key, resolution);
-  return resolution;
-}
+export const resolve = (named: Named, side: Side): Resolution =>
+  remembered(`${side} ${named.rxcui} ${named.name.slice(0, MAX_NAME + 1)}`, () => resolveAfresh(named, side));

@@ -52,6 +52,9 @@ export function soundOf(word: string): string {
     .replace(/[aeo]$/, '');
 }
 
+/** What stays the same when a name is spelt by ear: Demoral and Demerol. */
+export const consonantsOf = (sound: string): string => sound.replace(/[aeiouy]/g, '.');
+
 /** Edits between two words, where swapping two neighbouring letters counts as one. */
 export function typosBetween(typed: string, known: string): number {
   const edits = distance(typed, known);

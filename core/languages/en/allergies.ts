@@ -62,6 +62,7 @@ export const allergies = {
     unknownMedicine:
       'The catalogue cannot tell everything that this medicine contains. Check it against the allergies yourself.',
     unknownAllergies: 'It could not be checked against “{{names}}”. Ask the prescriber or the pharmacy.',
+    guessed: 'An unknown name was read as the nearest known one, so check the spelling.',
     correctedTo: 'This name was read as {{names}}. Check its spelling against the label.',
     offline: 'There is no connection, so names were matched on this device only. The check runs again when it syncs.',
     notLoaded: 'This patient’s allergies have not loaded. The check runs again when it syncs.',

@@ -64,6 +64,7 @@ export const allergies: typeof english = {
     additives: 'Los colorantes y excipientes varían según el fabricante y no se comprueban.',
     unknownMedicine: 'El catálogo no sabe todo lo que contiene este medicamento. Compárelo usted con las alergias.',
     unknownAllergies: 'No se pudo comprobar frente a «{{names}}». Consulte al médico o a la farmacia.',
+    guessed: 'Un nombre desconocido se leyó como el más parecido, así que revise la ortografía.',
     correctedTo: 'Este nombre se leyó como {{names}}. Compare la ortografía con la etiqueta.',
     offline:
       'No hay conexión: los nombres solo se compararon en este dispositivo. Se comprobará de nuevo al sincronizar.',
