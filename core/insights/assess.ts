@@ -73,11 +73,11 @@ export const keysToRemember = (insight: Insight): string[] =>
     ),
   ].slice(0, MAX_BATCH);
 
-function markThatHolds(finding: Finding, { marks, now, timeZone }: Observations): InsightMark | null {
+function markThatHolds(finding: Finding, { marks, today, timeZone }: Observations): InsightMark | null {
   const own = marks.filter(({ kind, mergedKinds }) => kind === finding.kind || mergedKinds.includes(finding.kind));
   const latest = own.at(-1);
   if (!latest) return null;
-  if (DAILY_KINDS.includes(finding.kind)) return dateIn(latest.at, timeZone) >= dateIn(now, timeZone) ? latest : null;
+  if (DAILY_KINDS.includes(finding.kind)) return dateIn(latest.at, timeZone) >= today ? latest : null;
   const seen = new Set(own.flatMap((mark) => mark.seen));
   const evidence = renewing(finding);
   const unseen = evidence.filter(({ key }) => !seen.has(key)).length;

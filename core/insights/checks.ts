@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '../time/instants';
 import { zoneOffset } from '../time/zones';
-import { breachesOf, type Limits } from '../vitals/limits';
+import { breachesOf, type Breach, type Limits } from '../vitals/limits';
 import type { Direction, Reading } from '../vitals/schema';
 
 /** One occasion of measuring, on the facility's clock. */
@@ -15,8 +15,11 @@ export interface Check extends Record<Direction, boolean> {
 
 const ONE_OCCASION = HOUR;
 
+const leads = (direction: Direction, breaches: readonly Breach[]): boolean =>
+  breaches.some((breach) => breach.direction === direction);
+
 export const isPast = (direction: Direction, reading: Reading, limits: Limits): boolean =>
-  breachesOf(reading, limits).some((breach) => breach.direction === direction);
+  leads(direction, breachesOf(reading, limits));
 
 /**
  * Readings in time order, reduced to one per occasion, so that a low and its rechecks count once: the first low
@@ -27,15 +30,17 @@ export function checksOf(readings: readonly Reading[], limits: Limits, timeZone:
   for (const reading of readings) {
     if (reading.timeUncertain) continue;
     const epochMs = Date.parse(reading.takenAt);
-    const low = isPast('low', reading, limits);
+    const breaches = breachesOf(reading, limits);
+    const low = leads('low', breaches);
     const previous = checks.at(-1);
     if (previous && epochMs - previous.epochMs < ONE_OCCASION) {
       if (previous.low || !low) continue;
       checks.pop();
     }
     const wallMs = epochMs + zoneOffset(epochMs, timeZone);
-    const [day, hour] = [Math.floor(wallMs / DAY), Math.floor((wallMs % DAY) / HOUR)];
-    checks.push({ reading, epochMs, wallMs, day, hour, low, high: isPast('high', reading, limits) });
+    const day = Math.floor(wallMs / DAY);
+    const hour = Math.floor((wallMs - day * DAY) / HOUR);
+    checks.push({ reading, epochMs, wallMs, day, hour, low, high: leads('high', breaches) });
   }
   return checks;
 }

@@ -7,7 +7,7 @@ import type { Medication } from '../medicines/schema';
 import { CHART_READING_DAYS, CHART_WEIGHT_DAYS, type Chart } from '../patients/chart';
 import type { Patient } from '../patients/schema';
 import { before, compareInstants, DAY, type Instant } from '../time/instants';
-import { dateIn } from '../time/zones';
+import { dateIn, type CalendarDate } from '../time/zones';
 import type { Limits } from '../vitals/limits';
 import { counts, type Reading } from '../vitals/schema';
 import { checksOf, isPast, standingOutAbove, type Check } from './checks';
@@ -28,6 +28,9 @@ export interface CareRecord {
 export interface Observations {
   now: Instant;
   from: Instant;
+  /** The date of `from`. */
+  firstDate: CalendarDate;
+  today: CalendarDate;
   timeZone: string;
   limits: Limits;
   away: boolean;
@@ -96,6 +99,8 @@ export function observe({ patient, chart, medications: orders, facility, now }: 
   return {
     now,
     from,
+    firstDate,
+    today,
     timeZone,
     limits,
     away: patient.away || patient.archived,

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import { wasAbsent, type Patient } from '../patients/schema';
 import { after, before, compareInstants, isWithin, MINUTE, type Instant, type Period } from '../time/instants';
 import { timesWithin, type FacilityZones } from './dueTimes';
@@ -53,7 +54,7 @@ export function listDoses(records: DoseRecords, period: Period, facility: Facili
   const patients = new Map(records.patients.map((patient) => [patient.id, patient]));
   const marks = records.marks.filter((mark) => !mark.retractedAt && isWithin(mark.dueAt, period));
   const marksByOrder = decidingMarks(marks);
-  const markedInSeries = new Set(marks.map(({ seriesId, dueAt }) => doseKey(seriesId, dueAt)));
+  const marksBySeries = groupBy(marks, ({ seriesId }) => seriesId);
   const timesOf = timesWithin(period, facility);
   const missedUpTo = before(now, MISSED_AFTER);
   const doses: Dose[] = [];
@@ -61,16 +62,18 @@ export function listDoses(records: DoseRecords, period: Period, facility: Facili
   for (const order of withChangesApplied(records.orders)) {
     const patient = patients.get(order.patientId);
     if (!patient) continue;
-    for (const [dueAt, mark] of marksByOrder.get(order.id) ?? [])
-      doses.push({ order, dueAt, status: mark.status, mark });
+    const own = marksByOrder.get(order.id);
+    own?.forEach((mark, dueAt) => doses.push({ order, dueAt, status: mark.status, mark }));
 
     const { owedAt, dueFrom, stoppedAt, seriesId } = order;
     const lastDueAt = stoppedAt && before(stoppedAt, MISSED_AFTER);
-    const dueTimes = timesOf(order).filter((dueAt) => dueAt >= dueFrom && dueAt !== owedAt);
+    const dueTimes = timesOf(order).filter((dueAt) => !own?.has(dueAt) && dueAt >= dueFrom && dueAt !== owedAt);
     if (owedAt && isWithin(owedAt, period)) dueTimes.push(owedAt);
+    let markedInSeries: Set<Instant> | undefined;
     for (const dueAt of dueTimes) {
       if (lastDueAt && dueAt > lastDueAt) continue;
-      if (markedInSeries.has(doseKey(seriesId, dueAt)) || wasAbsent(patient, dueAt)) continue;
+      markedInSeries ??= new Set(marksBySeries.get(seriesId)?.map((mark) => mark.dueAt));
+      if (markedInSeries.has(dueAt) || wasAbsent(patient, dueAt)) continue;
       doses.push({ order, dueAt, status: dueAt <= missedUpTo ? 'missed' : 'due', mark: null });
     }
   }

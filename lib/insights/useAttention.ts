@@ -33,12 +33,13 @@ export function useAttention(enabled: boolean): ReadonlyMap<string, WordedAttent
     const ordersOf = groupBy(orders, ({ patientId }) => patientId);
     const waiting = [...patients];
     const found: [string, Attention][] = [];
+    const at = now();
     let timer = setTimeout(function assessSome(): void {
       const started = performance.now();
       for (let patient = waiting.pop(); patient; patient = waiting.pop()) {
         const chart = charts.get(patient.id);
         if (!chart) continue;
-        const record = { patient, chart, medications: ordersOf.get(patient.id) ?? [], facility, now: now() };
+        const record = { patient, chart, medications: ordersOf.get(patient.id) ?? [], facility, now: at };
         const inputs = [patient, chart, facility, tick, ...record.medications];
         const attention = memo.of(patient.id, inputs, () => attentionFor(assess(record)));
         if (attention) found.push([patient.id, attention]);

@@ -1,7 +1,7 @@
 import type { MealRecord, Slot } from '../../diet/schema';
 import { groupBy } from '../../groupBy';
 import { DAY, HOUR, MINUTE } from '../../time/instants';
-import { addDays, dateIn, instantAt, minuteOfDay } from '../../time/zones';
+import { addDays, instantAt, minuteOfDay } from '../../time/zones';
 import { compare, isTwiceAsCommon } from '../chance';
 import { daysOf, readingsOf, type Check } from '../checks';
 import { readingEvidence, todayIfCurrent, type Evidence, type Rule } from '../finding';
@@ -57,9 +57,8 @@ export const lowsAfterPoorMeals: Rule = ({ meals, checks, timeZone }) => {
   };
 };
 
-export const poorMealToday: Rule = ({ meals, medicinesCausingLows, latestGlucose, away, now, timeZone }) => {
+export const poorMealToday: Rule = ({ meals, medicinesCausingLows, latestGlucose, away, now, today, timeZone }) => {
   if (away || !medicinesCausingLows.length) return null;
-  const today = dateIn(now, timeZone);
   // The night is when a poor dinner matters most, so it counts until breakfast.
   const lastNight = minuteOfDay(now, timeZone) < USUAL_HOUR.breakfast * 60 ? addDays(today, -1) : null;
   const poor = meals

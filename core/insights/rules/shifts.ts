@@ -71,8 +71,8 @@ function shiftAround(changeDay: number, checks: readonly Check[], smallest: numb
 }
 
 function shiftOf(metric: keyof typeof SMALLEST_SHIFT, observed: Observations): Finding | null {
-  const { medications, from, now, timeZone, limits, history } = observed;
-  const [first, last] = [dateIn(from, timeZone), addDays(dateIn(now, timeZone), -MIN_DAYS_SINCE)];
+  const { medications, firstDate: first, today, timeZone, limits, history } = observed;
+  const last = addDays(today, -MIN_DAYS_SINCE);
   const changes = changesOf(medications, timeZone).filter(({ date }) => date >= first && date <= last);
   if (!changes.length) return null;
 

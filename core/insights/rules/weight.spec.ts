@@ -30,6 +30,11 @@ describe('a significant loss', () => {
     expect(check(weightLoss, weights([-44, 62], [-28, 58], [0, 57]))).toBeNull();
   });
 
+  it('stands until the next monthly weight is due', () => {
+    expect(check(weightLoss, weights([-59, 60], [-29, 56]))).not.toBeNull();
+    expect(check(weightLoss, weights([-61, 60], [-31, 56]))).toBeNull();
+  });
+
   it('is 10% in 180 days', () => {
     expect(check(weightLoss, weights([-180, 70], [0, 63]))).not.toBeNull();
     expect(check(weightLoss, weights([-180, 70], [0, 63.1]))).toBeNull();

@@ -1,6 +1,5 @@
 import { DAY, elapsed } from '../../time/instants';
 import { breachesOf, referenceWeights } from '../../vitals/limits';
-import type { Reading } from '../../vitals/schema';
 import { roundTo } from '../../vitals/units';
 import { formatChange, formatReading } from '../../vitals/wording';
 import { readingEvidence, type Rule } from '../finding';
@@ -11,6 +10,9 @@ const SIGNIFICANT_LOSSES = [
   { percent: 5, days: 30, from: 7, to: 45 },
   { percent: 10, days: 180, from: 45, to: 210 },
 ];
+
+/** Many residents are weighed monthly, so a loss stands until their next weight is due. */
+const LOSS_STANDS_FOR = 30 * DAY;
 
 export const weightChange: Rule = ({ weights, limits, from }) => {
   for (const weight of weights.filter(({ takenAt }) => takenAt >= from).reverse()) {
@@ -32,16 +34,19 @@ export const weightChange: Rule = ({ weights, limits, from }) => {
   return null;
 };
 
-export const weightLoss: Rule = ({ weights, from }) => {
+export const weightLoss: Rule = ({ weights, now }) => {
   const latest = weights.at(-1);
-  if (!latest || latest.takenAt < from) return null;
-  const daysBefore = ({ takenAt }: Reading): number => elapsed(takenAt, latest.takenAt) / DAY;
+  if (!latest || elapsed(latest.takenAt, now) > LOSS_STANDS_FOR) return null;
+  const latestMs = Date.parse(latest.takenAt);
+  const aged = weights.map((weight) => ({ weight, days: (latestMs - Date.parse(weight.takenAt)) / DAY }));
   for (const loss of SIGNIFICANT_LOSSES) {
-    const [earlier] = weights
-      .filter((weight) => daysBefore(weight) > loss.from && daysBefore(weight) <= loss.to)
-      .sort((a, b) => Math.abs(daysBefore(a) - loss.days) - Math.abs(daysBefore(b) - loss.days));
-    const percent = earlier ? roundTo((100 * (earlier.value1 - latest.value1)) / earlier.value1, 2) : 0;
-    if (!earlier || percent < loss.percent) continue;
+    const [nearest] = aged
+      .filter(({ days }) => days > loss.from && days <= loss.to)
+      .sort((a, b) => Math.abs(a.days - loss.days) - Math.abs(b.days - loss.days));
+    if (!nearest) continue;
+    const { weight: earlier, days } = nearest;
+    const percent = roundTo((100 * (earlier.value1 - latest.value1)) / earlier.value1, 2);
+    if (percent < loss.percent) continue;
     return {
       kind: 'weight_loss',
       urgency: 'today',
@@ -49,7 +54,7 @@ export const weightLoss: Rule = ({ weights, from }) => {
       explain: (wording) =>
         wording.t('insights.evidence.weightLoss', {
           percent: wording.number(percent, 1),
-          days: Math.round(daysBefore(earlier)),
+          days: Math.round(days),
           earlier: formatReading(earlier, wording),
           latest: formatReading(latest, wording),
         }),
