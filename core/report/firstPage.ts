@@ -54,13 +54,13 @@ function risks({ medicinesCausingLows, lows, falls }: Observations, wording: Wor
   return lines.length > 0 && markup`<div class="box warning">${lines.map((line) => markup`<p>${line}</p>`)}</div>`;
 }
 
-function latestTile(metric: Metric, { chart, patient }: Report, wording: Wording): Markup {
+function latestTile(metric: Metric, report: Report, wording: Wording): Markup {
   const { t, moment } = wording;
-  const latest = latestOf(chart.reading, metric);
+  const latest = latestOf(report.chart.reading, metric);
   const label = t(`vitals.metric.${metric}`);
   if (!latest) return tile(label, '—', t('report.notRecorded'));
   const when = latest.timeUncertain ? t('insights.records.timeUncertain') : moment(latest.takenAt);
-  return tile(label, flagged(formatReading(latest, wording), latest, patient.limits), when);
+  return tile(label, flagged(formatReading(latest, wording), latest, report), when);
 }
 
 function medicineRow(order: Medication, report: Report, doses: readonly Dose[], wording: Wording): Markup {

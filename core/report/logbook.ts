@@ -23,7 +23,7 @@ function glucoseEntry(reading: Reading, report: Report, wording: Wording): Marku
   const { t, time } = wording;
   const context = reading.context && reading.context !== 'random' && t(`report.logbook.contexts.${reading.context}`);
   return markup`<p class="entry"><span class="muted">${time(reading.takenAt)}${reading.timeUncertain && '?'}</span>
-    <b>${flagged(formatReadingValue(reading, wording), reading, report.patient.limits)}</b> <span class="muted">${context}</span></p>`;
+    <b>${flagged(formatReadingValue(reading, wording), reading, report)}</b> <span class="muted">${context}</span></p>`;
 }
 
 function dosesNotGiven(doses: readonly Dose[], { t, time }: Wording): string[] {
@@ -58,7 +58,7 @@ export function logbook(report: Report, doses: readonly Dose[], wording: Wording
         others.map((reading, index) => [
           index > 0 && ' · ',
           `${time(reading.takenAt)} `,
-          flagged(formatReading(reading, wording), reading, patient.limits),
+          flagged(formatReading(reading, wording), reading, report),
         ]),
       meals
         .map(({ slot, eatenPct }) => `${t(`diet.slot.${slot}`)} ${t('report.percent', { percent: eatenPct })}`)

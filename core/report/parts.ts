@@ -1,7 +1,8 @@
 import type { Wording } from '../languages/wording';
-import { breachesOf, type Limits } from '../vitals/limits';
+import { breachesOf } from '../vitals/limits';
 import type { Reading } from '../vitals/schema';
 import { markup, type Content, type Markup } from './markup';
+import type { Report } from './schema';
 
 const ARROWS = { low: '▼', high: '▲' };
 
@@ -12,8 +13,9 @@ export const tile = (label: string, figure: Content, detail?: Content): Markup =
   markup`<div class="tile"><span class="muted small">${label}</span><b>${figure}</b><span class="muted small">${detail}</span></div>`;
 
 /** Out of range shows as an arrow as well as a colour, because reports are faxed. */
-export function flagged(text: string, reading: Reading, limits: Limits): Markup {
-  const breaches = breachesOf(reading, limits);
+export function flagged(text: string, reading: Reading, { patient, records, chart }: Report): Markup {
+  const history = reading.metric === 'weight' ? [...records.reading, ...chart.reading] : [];
+  const breaches = breachesOf(reading, patient.limits, history);
   const arrows = breaches.map(({ direction }) => `\u00A0${ARROWS[direction]}`);
   return markup`<span class="${breaches[0]?.direction}">${text}${arrows}</span>`;
 }

@@ -12,6 +12,7 @@ import {
   range,
   reading,
   routine,
+  weight,
 } from '../../tests/support/insights';
 import { COLORS, NO_RECORDS, reportOf } from '../../tests/support/report';
 import { wordingFor } from '../languages/wording';
@@ -71,6 +72,12 @@ it('joins the server’s records with waiting ones, and leaves out errors and ot
   );
   expect(rowsOf(report).map(({ Value }) => Value)).toEqual(['111', '133']);
   expect(pagesOf(reportHtml(report, english, COLORS)).join()).not.toContain('555');
+});
+
+it('marks a weight that passed its limit, on the first page and in the logbook', () => {
+  const [page, , logbook] = pagesOf(htmlOf({ reading: [weight(-4, 70), weight(-1, 73)] }));
+  expect([page, logbook]).toEqual(Array(2).fill(expect.stringMatching(/73\.0 kg ▲/)));
+  expect(logbook).not.toMatch(/70\.0 kg ▲/);
 });
 
 it('keeps any name or note as text in the page', () => {
