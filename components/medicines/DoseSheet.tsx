@@ -57,7 +57,8 @@ function MarkForm({ patient, medication, dueAt, onClose }: MarkFormProps): React
   const given = timesGiven(order.seriesId, care.records.marks);
   const alreadyGiven = given.some((mark) => mark.dueAt === dueAt);
   const canMark = !(order.asNeeded && dueAt);
-  const concernsAt = (at: Instant): Concern[] => concernsAbout({ patient, order, dueAt, at, now }, wording);
+  const concernsAt = (at: Instant): Concern[] =>
+    concernsAbout({ patient, records: care.records, order, dueAt, at, now }, wording);
   const insulin = isInsulin(order);
 
   const form = useForm({

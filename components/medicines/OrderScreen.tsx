@@ -2,13 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { capitalised } from '../../core/allergies/wording';
 import { accept, Refusal } from '../../core/api/refusal';
-import { sharedIngredients } from '../../core/drugs/medicine';
-import { hastenedDose, passedToday } from '../../core/medicines/firstDose';
+import { isSameMedicine, sharedIngredients } from '../../core/drugs/medicine';
+import { hastenedDose, doseMaybeOwed } from '../../core/medicines/firstDose';
 import { timesGiven } from '../../core/medicines/doses';
 import { blockingIds, currentOrders } from '../../core/medicines/orders';
 import { medicationInput, type Medication } from '../../core/medicines/schema';
 import type { Patient } from '../../core/patients/schema';
-import { fold } from '../../core/text/fold';
 import { after, type Instant } from '../../core/time/instants';
 import { dateIn } from '../../core/time/zones';
 import { newId } from '../../lib/api';
@@ -105,7 +104,7 @@ export function OrderScreen({ patient, former }: { patient: Patient; former?: Me
   const blocked: boolean = check.verdict === 'block';
   const timetable = timetableOf(form.values);
   const history = former && { order: former, marks: records.marks };
-  const passed: Instant | null = patient.away ? null : passedToday(timetable, facility, now, history);
+  const passed: Instant | null = patient.away ? null : doseMaybeOwed(timetable, facility, now, history);
   const hastened: Instant | null = history ? hastenedDose(timetable, facility, now, history) : null;
   const frame = {
     title: t(former ? 'medicines.change' : 'medicines.add'),
@@ -139,10 +138,7 @@ export function OrderScreen({ patient, former }: { patient: Patient; former?: Me
     </Card>
   );
   const duplicates = currentOrders(records.orders, now, facility.timeZone).filter(
-    (order) =>
-      order.id !== id &&
-      order.seriesId !== former?.seriesId &&
-      (sharedIngredients(order, medicine).length > 0 || fold(order.name) === fold(name)),
+    (order) => order.id !== id && order.seriesId !== former?.seriesId && isSameMedicine(order, medicine),
   );
 
   return (

@@ -1,10 +1,14 @@
+import { capitalised } from '../../core/allergies/wording';
 import { canCauseLows } from '../../core/drugs/medicine';
 import type { Wording } from '../../core/languages/wording';
 import { limitsPassed, nextAllowedAt } from '../../core/medicines/asNeeded';
+import { closeDose, type PlannedDose } from '../../core/medicines/closeDose';
+import type { DoseRecords } from '../../core/medicines/doses';
 import { isCurrent, openConflicts } from '../../core/medicines/orders';
 import type { DoseMark, Medication } from '../../core/medicines/schema';
 import type { PatientRow } from '../../core/patients/schema';
 import { elapsed, HOUR, type Instant } from '../../core/time/instants';
+import { dateIn } from '../../core/time/zones';
 import { breachesOf } from '../../core/vitals/limits';
 import { formatReading } from '../../core/vitals/wording';
 
@@ -16,17 +20,15 @@ export interface Concern {
   message: string;
 }
 
-interface Situation {
+/** `at` is now, unless another time was typed. */
+interface Situation extends PlannedDose {
   patient: PatientRow;
-  order: Medication;
-  dueAt?: Instant;
-  /** When it was given, which is now unless another time was typed. */
-  at: Instant;
+  records: DoseRecords;
   now: Instant;
 }
 
 /** Reasons to stop and think before giving. Each is shown on the sheet and asked about on "Given". */
-export function concernsAbout({ patient, order, dueAt, at, now }: Situation, wording: Wording): Concern[] {
+export function concernsAbout({ patient, records, order, dueAt, at, now }: Situation, wording: Wording): Concern[] {
   const { t } = wording;
   const { latestGlucose: glucose, limits } = patient;
   const concerns: Concern[] = [];
@@ -34,6 +36,17 @@ export function concernsAbout({ patient, order, dueAt, at, now }: Situation, wor
   if (glucose && canCauseLows(order) && breachesOf(glucose, limits).some(({ direction }) => direction === 'low')) {
     const values = { reading: formatReading(glucose, wording), age: wording.age(glucose.takenAt, now) };
     concerns.push({ tone: 'danger', message: t('medicines.concerns.lowGlucose', values) });
+  }
+  const close = closeDose({ order, dueAt, at }, records);
+  if (close) {
+    const values = { name: capitalised(close.order.name), moment: wording.moment(close.mark.at, now) };
+    concerns.push({ tone: 'danger', message: t('medicines.concerns.close', values) });
+  }
+  if (!dueAt && order.startDate > dateIn(at, wording.facility.timeZone)) {
+    concerns.push({
+      tone: 'warning',
+      message: t('medicines.concerns.notStarted', { date: wording.date(order.startDate) }),
+    });
   }
   if (order.stoppedAt || (!dueAt && !isCurrent(order, now, wording.facility.timeZone))) {
     concerns.push({ tone: 'warning', message: t('medicines.concerns.stopped') });

@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import type { DoseRecords } from '../../core/medicines/doses';
-import { withChangesApplied } from '../../core/medicines/orders';
+import { withAllergiesApplied, withChangesApplied } from '../../core/medicines/orders';
 import type { Patient } from '../../core/patients/schema';
 import { useChart, useRecords, useRecordsOf, type LoadStatus } from '../../lib/cache';
 import { useWording } from '../../lib/wording';
@@ -17,9 +17,14 @@ export interface Care {
 export function useCare(patient: Patient): Care {
   const orders = useRecordsOf('medication', patient.id);
   const chart = useChart(patient.id);
+  const allergies = useRecordsOf('allergy', patient.id).data;
   const records = useMemo(
-    () => ({ patients: [patient], orders: withChangesApplied(orders.data), marks: chart.data.doseMark }),
-    [patient, orders.data, chart.data.doseMark],
+    () => ({
+      patients: [patient],
+      orders: withAllergiesApplied(withChangesApplied(orders.data), allergies),
+      marks: chart.data.doseMark,
+    }),
+    [patient, orders.data, allergies, chart.data.doseMark],
   );
   return {
     records,

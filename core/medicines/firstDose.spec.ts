@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { aMark, anOrder, inMay } from '../../tests/support/medicines';
-import { hastenedDose, passedToday } from './firstDose';
+import { hastenedDose, doseMaybeOwed } from './firstDose';
 
 const UTC = { timeZone: 'UTC' };
 const order = anOrder();
@@ -9,17 +9,32 @@ const at = (...times: string[]) => anOrder({ times });
 
 describe('whether a dose is still owed', () => {
   it('is asked for the latest time that passed today', () => {
-    expect(passedToday(at('08:00', '12:00', '20:00'), UTC, inMay(6, '14:00'))).toBe(inMay(6, '12:00'));
+    expect(doseMaybeOwed(at('08:00', '12:00', '20:00'), UTC, inMay(6, '14:00'))).toBe(inMay(6, '12:00'));
   });
 
   it('is not asked before the first time, or for an order that starts later', () => {
-    expect(passedToday(order, UTC, inMay(6, '07:59'))).toBeNull();
-    expect(passedToday({ ...order, startDate: '2031-05-07' }, UTC, inMay(6, '14:00'))).toBeNull();
+    expect(doseMaybeOwed(order, UTC, inMay(6, '07:59'))).toBeNull();
+    expect(doseMaybeOwed({ ...order, startDate: '2031-05-07' }, UTC, inMay(6, '14:00'))).toBeNull();
+  });
+
+  it('is asked for a waiting dose that the change would withdraw, also across midnight', () => {
+    const late = { order: at('23:30'), marks: [] };
+    const changed = { ...late.order, startDate: '2031-05-07' };
+    expect(doseMaybeOwed(changed, UTC, inMay(7, '00:10'), late)).toBe(inMay(6, '23:30'));
+    expect(doseMaybeOwed(changed, UTC, inMay(7, '00:30'), late)).toBeNull();
+    expect(doseMaybeOwed(at('21:00'), UTC, inMay(6, '08:20'), { order, marks: [] })).toBe(inMay(6, '08:00'));
+    expect(doseMaybeOwed(at(), UTC, inMay(6, '08:20'), { order, marks: [] })).toBeNull();
+  });
+
+  it('is not asked again once the owed dose was given', () => {
+    const owing = anOrder({ dueFrom: inMay(6, '10:00'), owedAt: inMay(6, '10:00') });
+    const marks = [aMark(owing, inMay(6, '10:00'))];
+    expect(doseMaybeOwed(order, UTC, inMay(6, '10:30'), { order: owing, marks })).toBeNull();
   });
 
   it('is not asked when the former order’s dose was marked', () => {
-    expect(passedToday(order, UTC, inMay(6, '14:00'), givenAtEight)).toBeNull();
-    expect(passedToday(order, UTC, inMay(6, '08:20'), { order, marks: [] })).toBe(inMay(6, '08:00'));
+    expect(doseMaybeOwed(order, UTC, inMay(6, '14:00'), givenAtEight)).toBeNull();
+    expect(doseMaybeOwed(order, UTC, inMay(6, '08:20'), { order, marks: [] })).toBe(inMay(6, '08:00'));
   });
 });
 

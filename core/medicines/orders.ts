@@ -1,5 +1,6 @@
-import type { AllergyCheck } from '../allergies/check';
+import { checkAllergies, type AllergyCheck } from '../allergies/check';
 import type { Allergy } from '../allergies/schema';
+import { groupBy } from '../groupBy';
 import { fold } from '../text/fold';
 import type { Instant } from '../time/instants';
 import { dateIn } from '../time/zones';
@@ -30,6 +31,18 @@ export const blockingIds = ({ conflicts }: AllergyCheck<Allergy>): string[] =>
     .filter(({ level }) => level === 'block')
     .map(({ allergy }) => allergy.id)
     .sort();
+
+/** Flags the orders that these allergies block. The server does so on arrival, but they may still be in the outbox. */
+export function withAllergiesApplied(orders: Medication[], allergies: readonly Allergy[]): Medication[] {
+  if (allergies.length === 0) return orders;
+  const allergiesOf = groupBy(allergies, ({ patientId }) => patientId);
+  return orders.map((order) => {
+    const own = allergiesOf.get(order.patientId);
+    const blocking = own ? blockingIds(checkAllergies(own, order)) : [];
+    if (blocking.length === 0) return order;
+    return { ...order, allergyVerdict: 'block', conflictIds: [...new Set([...order.conflictIds, ...blocking])] };
+  });
+}
 
 /** Without the orders that a change replaced: scheduled medicines by name, then as-needed ones. */
 export function latestOfEachMedicine(orders: readonly Medication[]): Medication[] {

@@ -168,6 +168,20 @@ describe('a missed dose', () => {
     ]);
   });
 
+  it('follows a departure and a return that waited in an outbox', async () => {
+    await order({ times: ['08:00', '12:00'] });
+    const setAway = (away: boolean, time: string) =>
+      admin.call('editPatient', { id: patient.id, body: { away }, headers: { [ENTERED_AT_HEADER]: inMay(6, time) } });
+    await server.moveClock(inMay(6, '09:30'));
+    await setAway(true, '07:30');
+    expect(await statuses('missed_dose')).toEqual(['resolved']);
+    await server.moveClock(inMay(6, '14:00'));
+    await setAway(false, '11:00');
+    await server.moveClock(MINUTE);
+    expect(await doses()).toEqual(['06T12:00 missed']);
+    expect(await statuses('missed_dose')).toEqual(['open', 'resolved']);
+  });
+
   it('is put right by a late mark, and missed again when that was an error', async () => {
     const medication = await order();
     await server.moveClock(inMay(6, '09:30'));

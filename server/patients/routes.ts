@@ -4,6 +4,7 @@ import { resolveAlerts } from '../alerts/resolve';
 import type { Database } from '../database/schema';
 import { onChange, onCreate, wholeList } from '../http/recordRoutes';
 import { onRequest, type Route } from '../http/route';
+import { afterAbsenceChange } from '../medicines/absences';
 import { latestGlucoseInFacility } from '../readings/queries';
 import { announceNewScope } from '../realtime/scope';
 import { loadChart } from './chart';
@@ -42,6 +43,7 @@ export const patientRoutes: Route[] = [
 
   onChange(calls.editPatient, {
     async after(patient, previous, { write }) {
+      await afterAbsenceChange(write, patient, previous);
       if (patient.archived === previous.archived) return;
       if (patient.archived) return resolveAlerts(write, { patientId: patient.id }, 'patient_archived');
       announceNewScope(write, patient.facilityId);

@@ -135,6 +135,37 @@ it('marks a dose offline, and flags an offline order that conflicts on arrival',
   await expect.poll(() => admin.alerts()).toMatchObject([{ status: 'resolved' }]);
 });
 
+it('flags a medicine and asks before its dose, for an allergy recorded offline', async () => {
+  await order({ name: 'amoxicillin' });
+  await server.moveClock(inMay(6, '08:05'));
+  const page = await openMeds();
+  await button(page, /Mark the 08:00 dose/).waitFor();
+  await page.context().setOffline(true);
+  await tab(page, 'Allergies').click();
+  await button(page, 'Add allergy').click();
+  await field(page, 'Allergen').fill('PCN');
+  await choice(page, 'Severe').click();
+  await button(page, 'Save').click();
+  await tab(page, 'Meds').click();
+  await see(page, /^Allergy conflict$/);
+  await button(page, /Mark the 08:00 dose/).click();
+  await see(page, 'This medicine conflicts with a recorded allergy');
+});
+
+it('asks before a dose that follows a late one closely', async () => {
+  const { id } = await order({ times: ['08:00', '12:00'] });
+  await server.moveClock(inMay(6, '11:50'));
+  await admin.create('markDose', { medicationId: id, dueAt: inMay(6, '08:00'), status: 'given', at: server.now() });
+  await server.moveClock(inMay(6, '12:05'));
+  const page = await openMeds();
+  await button(page, /Mark the 12:00 dose/).click();
+  await see(page, 'Close to another dose');
+  await screenshot(page, 'medicines-close');
+  await button(page, 'Given').click();
+  await button(page, 'Record as given').click();
+  await expect.poll(marks).toHaveLength(2);
+});
+
 it('asks whether a passed dose is owed, and warns of an ingredient already taken', async () => {
   await order({ name: 'Janumet', times: ['21:00'] });
   await server.moveClock(inMay(6, '10:00'));

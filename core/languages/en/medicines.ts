@@ -103,6 +103,8 @@ export const medicines = {
   concerns: {
     allergy: 'This medicine conflicts with a recorded allergy. Ask the physician before giving it.',
     lowGlucose: 'Glucose was low: {{reading}}, {{age}}. Check it again, and ask the nurse or physician before giving.',
+    close: 'Close to another dose. {{name}} was given: {{moment}}. Ask the nurse or physician before giving.',
+    notStarted: 'This order does not start until {{date}}.',
     stopped: 'This order has been stopped or changed.',
     early: 'Over an hour early. This dose is for: {{moment}}.',
     again: 'This dose is already marked as given. A second one raises a double-dose alert.',

@@ -118,6 +118,8 @@ export const medicines: typeof english = {
     allergy: 'Este medicamento es incompatible con una alergia anotada. Consulte al médico antes de darlo.',
     lowGlucose:
       'La glucosa estaba baja: {{reading}}, {{age}}. Mídala de nuevo y consulte a enfermería o al médico antes de dar la dosis.',
+    close: 'Muy cerca de otra dosis. Se dio {{name}}: {{moment}}. Consulte a enfermería o al médico antes de darla.',
+    notStarted: 'Esta pauta no empieza hasta el {{date}}.',
     stopped: 'Esta pauta se ha suspendido o cambiado.',
     early: 'Más de una hora antes. Esta dosis es para: {{moment}}.',
     again: 'Esta dosis ya consta como dada. Una segunda genera una alerta de dosis doble.',
