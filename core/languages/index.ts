@@ -25,3 +25,9 @@ void i18n.init({
   // React and the report escape for themselves.
   interpolation: { escapeValue: false },
 });
+
+// `{{moment, midSentence}}` gives "today, 08:30", and leaves "Wed 6 Jan, 08:30" as it is.
+i18n.services.formatter?.add('midSentence', (text: string, language) => {
+  const { today, yesterday, tomorrow } = { en, es }[languageFor(language)].common;
+  return [today, yesterday, tomorrow].some((word) => text.startsWith(word)) ? text.toLowerCase() : text;
+});
