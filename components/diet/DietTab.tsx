@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { intakeOf, plannedMeals, servingsOn, type Serving } from '../../core/diet/meals';
 import { CHART_CARE_DAYS } from '../../core/patients/chart';
 import type { Patient } from '../../core/patients/schema';
@@ -8,7 +7,7 @@ import { useChart, useRecords, useRecordsOf } from '../../lib/cache';
 import { useNow } from '../../lib/clock';
 import { useToday } from '../../lib/today';
 import { useWording } from '../../lib/wording';
-import { IconButton, Loaded, ScrollBody, Text } from '../kit';
+import { Loaded, ScrollBody, Stepper } from '../kit';
 import { AssignedPlans } from './AssignedPlans';
 import { IntakeChart } from './IntakeChart';
 import { ServingCard } from './ServingCard';
@@ -18,7 +17,7 @@ const CHARTED_DAYS = 7;
 const EARLIEST_DAY = 1 - CHART_CARE_DAYS;
 
 export function DietTab({ patient }: { patient: Patient }): ReactNode {
-  const { t, day } = useWording();
+  const { day } = useWording();
   const [now, today] = [useNow(), useToday()];
   const [daysAhead, setDaysAhead] = useState(0);
   const plans = useRecords('dietPlan');
@@ -34,18 +33,12 @@ export function DietTab({ patient }: { patient: Patient }): ReactNode {
     <Loaded<unknown> query={[plans, assignments].find(({ status }) => status !== 'ready') ?? chart}>
       {() => (
         <ScrollBody>
-          <View className="flex-row items-center gap-2">
-            <IconButton
-              icon="chevron-back"
-              label={t('diet.previousDay')}
-              disabled={daysAhead === EARLIEST_DAY}
-              onPress={() => setDaysAhead(daysAhead - 1)}
-            />
-            <Text size="lead" bold aria-live="polite" className="flex-1 text-center">
-              {day(date, now)}
-            </Text>
-            <IconButton icon="chevron-forward" label={t('diet.nextDay')} onPress={() => setDaysAhead(daysAhead + 1)} />
-          </View>
+          <Stepper
+            span="day"
+            shown={day(date, now)}
+            atEarliest={daysAhead === EARLIEST_DAY}
+            onStep={(direction) => setDaysAhead(daysAhead + direction)}
+          />
           {servings(date).map((serving) => (
             <ServingCard
               key={serving.slot}

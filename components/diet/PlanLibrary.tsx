@@ -5,7 +5,7 @@ import { totalCarbs } from '../../core/diet/meals';
 import type { DietPlan } from '../../core/diet/schema';
 import { useRecords } from '../../lib/cache';
 import { useWording } from '../../lib/wording';
-import { AddButton, Button, Card, EmptyState, List, Loaded, Screen, Tag, Text } from '../kit';
+import { Button, Card, EmptyState, List, Loaded, Screen, Tag, Text } from '../kit';
 import { WaitingMark } from '../offline/WaitingMark';
 import { AssignSheet } from './AssignSheet';
 import { usePlanPatients } from './usePlanPatients';
@@ -17,18 +17,18 @@ function PlanCard({ plan, onAssign }: { plan: DietPlan; onAssign: () => void }):
   const named = { plan: plan.name };
   return (
     <Card>
-      <View className="flex-row items-start justify-between gap-3">
-        <View className="flex-1 gap-0.5">
-          <Text size="lead" bold>
+      <View className="gap-0.5">
+        <View className="flex-row items-start justify-between gap-3">
+          <Text size="lead" bold className="flex-1">
             {plan.name}
           </Text>
-          <Text color="muted">{t('diet.carbsADay', { grams: Math.round(totalCarbs(plan.meals) / days) })}</Text>
-          <Text size="caption" color="muted">
-            {t('diet.onPlan', { count })}
-          </Text>
-          <WaitingMark id={plan.id} />
+          <Tag tone="info" label={t(`diet.period.${plan.period}`)} />
         </View>
-        <Tag tone="info" label={t(`diet.period.${plan.period}`)} />
+        <Text color="muted">{t('diet.carbsADay', { grams: Math.round(totalCarbs(plan.meals) / days) })}</Text>
+        <Text size="caption" color="muted">
+          {t('diet.onPlan', { count })}
+        </Text>
+        <WaitingMark id={plan.id} />
       </View>
       <View className="flex-row gap-3">
         <Button
@@ -41,6 +41,7 @@ function PlanCard({ plan, onAssign }: { plan: DietPlan; onAssign: () => void }):
         />
         <Button
           compact
+          variant="soft"
           className="flex-1"
           label={t('diet.assign')}
           spokenLabel={t('diet.assignNamed', named)}
@@ -61,7 +62,7 @@ export function PlanLibrary(): ReactNode {
       tab
       title={t('kit.tabs.dietPlans')}
       scroll={false}
-      floating={library.data.length > 0 && <AddButton {...add} />}
+      footer={library.data.length > 0 && <Button icon="add" {...add} />}
     >
       <Loaded query={library}>
         {(plans) => (

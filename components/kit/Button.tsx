@@ -65,12 +65,22 @@ export function Button({ icon, compact, className = '', ...shape }: ButtonProps)
   );
 }
 
-type IconButtonProps = Omit<ButtonProps, 'icon' | 'spokenLabel'> & { icon: IconName };
+interface IconButtonProps extends Omit<ButtonProps, 'icon' | 'spokenLabel'> {
+  icon: IconName;
+  /** Puts a plus before the icon. */
+  adds?: boolean;
+}
 
-export function IconButton({ icon, compact, variant = 'quiet', className = '', ...shape }: IconButtonProps): ReactNode {
+export function IconButton(button: IconButtonProps): ReactNode {
+  const { icon, adds, compact, variant = 'quiet', className = '', ...shape } = button;
+  const color = VARIANTS[variant].content;
+  const size = adds ? 'h-touch w-[72px]' : compact ? 'h-12 w-12' : 'h-touch w-touch';
   return (
-    <ButtonShape {...shape} variant={variant} className={`${compact ? 'h-12 w-12' : 'h-touch w-touch'} ${className}`}>
-      <Icon name={icon} color={VARIANTS[variant].content} />
+    <ButtonShape {...shape} variant={variant} className={`${size} ${className}`}>
+      <View className="flex-row items-center">
+        {adds && <Icon name="add" color={color} />}
+        <Icon name={icon} color={color} />
+      </View>
     </ButtonShape>
   );
 }

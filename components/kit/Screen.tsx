@@ -39,7 +39,6 @@ export interface ScreenProps {
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
 
 const BODY = 'gap-3 px-4 pb-24 pt-2';
-const EDGE = 12;
 const LIST_DRAWING_MS = 50;
 
 export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
@@ -68,21 +67,19 @@ export function List<Item>(list: FlatListProps<Item> & { ref?: Ref<FlatList<Item
   );
 }
 
-/** Who is signed in on a shared phone, where a header has no room for the name. */
-function Initials({ name }: { name: string }): ReactNode {
+/** Phones are shared, so a screen whose header has no room for the name carries it at its foot. */
+function SignedInAs({ name }: { name: string }): ReactNode {
   const { t } = useWording();
-  const [first, ...others] = name.split(/\s+/).map(([letter]) => letter);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('kit.signedInAs', { name })}
-      className="mr-2 h-8 w-8 items-center justify-center rounded-full border border-outline"
+    <Text
+      color="muted"
+      numberOfLines={1}
+      allowFontScaling={false}
+      className="px-4 py-0.5 text-center"
+      style={TYPE_SCALE.caption}
     >
-      <Text bold color="muted" allowFontScaling={false} style={TYPE_SCALE.caption}>
-        {[first, others.at(-1)].join('').toUpperCase()}
-      </Text>
-    </View>
+      {t('kit.signedInAs', { name })}
+    </Text>
   );
 }
 
@@ -105,7 +102,6 @@ function Header({ title, subtitle, tab, root, actions }: ScreenProps): ReactNode
         ) : null}
       </View>
       {actions}
-      {signedInAs && caption !== signedInAs ? <Initials name={signedInAs} /> : null}
       {tab && (
         <IconButton icon="settings-outline" label={t('settings.title')} onPress={() => router.push('/settings')} />
       )}
@@ -116,7 +112,7 @@ function Header({ title, subtitle, tab, root, actions }: ScreenProps): ReactNode
 export function Screen(screen: ScreenProps): ReactNode {
   const { tab, footer, floating, scroll = true, children } = screen;
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const notices = useContext(ScreenExtras)?.notices;
+  const extras = useContext(ScreenExtras);
   const isFocused = useIsFocused();
   return (
     <View
@@ -126,17 +122,19 @@ export function Screen(screen: ScreenProps): ReactNode {
     >
       <KeyboardAvoidingView behavior="padding" className="w-full max-w-page flex-1 self-center">
         <Header {...screen} />
-        {isFocused && notices}
+        {isFocused && extras && (
+          // Several banners at once must still leave room to work on a small phone.
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" className="max-h-[40%] shrink-0 grow-0">
+            {extras.notices}
+          </ScrollView>
+        )}
         <View className="flex-1">
           {scroll ? <ScrollBody>{children}</ScrollBody> : children}
           {floating}
         </View>
-        {footer && (
-          <View className="gap-2 px-4" style={{ paddingVertical: EDGE }}>
-            {footer}
-          </View>
-        )}
+        {footer && <View className={`gap-2 px-4 pt-3 ${tab ? 'pb-3' : 'pb-1'}`}>{footer}</View>}
       </KeyboardAvoidingView>
+      {extras && !tab && <SignedInAs name={extras.signedInAs} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import type { Option } from './Field';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface SegmentsProps<Value extends string> {
@@ -13,18 +14,32 @@ interface SegmentsProps<Value extends string> {
 
 /** How much of the segment before the chosen one stays in view when the strip scrolls. */
 const PEEK = 48;
+/** Hiding this little hides only padding. */
+const SLACK = 12;
 
 /** A strip of sub-tabs that shares the width, and scrolls sideways when its words do not fit. */
 export function Segments<Value extends string>(segments: SegmentsProps<Value>): ReactNode {
   const { label, options, value, onChange, className = '' } = segments;
   const strip = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const [{ shown, whole, passed }, setWidths] = useState({ shown: 0, whole: 0, passed: 0 });
+  const measure = (width: { shown: number } | { whole: number } | { passed: number }): void =>
+    setWidths((known) => ({ ...known, ...width }));
   const offset = offsets[value] ?? 0;
   useEffect(() => strip.current?.scrollTo({ x: Math.max(offset - PEEK, 0) }), [offset]);
 
   return (
     <View className={`overflow-hidden rounded-full bg-primary-soft ${className}`}>
-      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
+      <ScrollView
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+        scrollEventThrottle={50}
+        onLayout={({ nativeEvent }) => measure({ shown: nativeEvent.layout.width })}
+        onContentSizeChange={(width) => measure({ whole: width })}
+        onScroll={({ nativeEvent }) => measure({ passed: nativeEvent.contentOffset.x })}
+      >
         <View role="tablist" aria-label={label} className="grow flex-row p-1">
           {options.map((option) => (
             <Pressable
@@ -45,6 +60,12 @@ export function Segments<Value extends string>(segments: SegmentsProps<Value>): 
           ))}
         </View>
       </ScrollView>
+      {shown > 0 && whole - passed - shown > SLACK && (
+        // The strip can be cut exactly between two words, and would then look complete.
+        <View pointerEvents="none" className="absolute inset-y-0 right-0 justify-center bg-primary-soft pr-0.5">
+          <Icon name="chevron-forward" size="small" />
+        </View>
+      )}
     </View>
   );
 }

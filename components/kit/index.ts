@@ -15,6 +15,7 @@ export { Row } from './Row';
 export { goBack, List, Screen, ScrollBody } from './Screen';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
+export { Stepper } from './Stepper';
 export { CountBadge, Tag, TONES, type Tone } from './Tag';
 export { GroupTitle, Text } from './Text';
 export { SearchField, TextField, type TextFieldProps } from './TextField';

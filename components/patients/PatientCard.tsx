@@ -61,7 +61,7 @@ export const PatientCard = memo(function PatientCard(card: PatientCardProps): Re
         onPress={() => router.push(`/patients/${patient.id}`)}
         className="gap-1.5 px-4 py-3.5 active:bg-well"
       >
-        <View className="pr-14">
+        <View className="pr-[72px]">
           <View className="flex-row items-center gap-2">
             <Text size="lead" bold numberOfLines={2} className="shrink">
               {patient.name}
@@ -80,6 +80,7 @@ export const PatientCard = memo(function PatientCard(card: PatientCardProps): Re
       </Pressable>
       <IconButton
         icon="water"
+        adds
         variant="soft"
         className="absolute right-2.5 top-2.5"
         label={t('vitals.entry.addFor', { name: patient.name })}

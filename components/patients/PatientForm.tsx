@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { name as filledIn } from '../../core/api/fields';
+import { calendarDate, name as filledIn } from '../../core/api/fields';
+import { withoutRoomWord } from '../../core/patients/roster';
 import { DIABETES_TYPES, patientInput, type Patient } from '../../core/patients/schema';
 import { readTypedLimits } from '../../core/vitals/typed';
 import { limitsAsTyped } from '../../core/vitals/wording';
@@ -31,6 +32,11 @@ import { LimitFields } from '../vitals/LimitFields';
 /** Says "needed" of every empty field at once, where the record's own rules would call a blank invalid. */
 const neededFields = z.object({ name: filledIn, dob: filledIn, room: filledIn, diabetesType: filledIn });
 
+function tidied<Typed extends { name?: string; room?: string }>(typed: Typed): Typed {
+  const { name, room } = typed;
+  return { ...typed, ...(name && { name: name.replace(/\s+/g, ' ') }), ...(room && { room: withoutRoomWord(room) }) };
+}
+
 export function PatientForm({ patient }: { patient?: Patient }): ReactNode {
   const wording = useWording();
   const { t } = wording;
@@ -51,13 +57,17 @@ export function PatientForm({ patient }: { patient?: Patient }): ReactNode {
     async onSubmit(values, { limits: retyped, ...changed }) {
       neededFields.parse(values);
       const limits = retyped && readTypedLimits(retyped, openedOn, wording.facility);
-      if (!patient) await save('addPatient', { body: patientInput.parse({ ...values, limits, id: newId() }) });
+      if (!patient) await save('addPatient', { body: patientInput.parse({ ...tidied(values), limits, id: newId() }) });
       else if (form.dirty)
-        await save('editPatient', { id: patient.id, body: { ...changed, ...(limits && { limits }) } });
+        await save('editPatient', { id: patient.id, body: { ...tidied(changed), ...(limits && { limits }) } });
       showMessage(t('common.saved'));
       goBack();
     },
   });
+
+  // A browser's date field shows 02/11 in its own order, whatever the app's language.
+  const birth = calendarDate.safeParse(form.values.dob).data;
+  const birthInWords = birth && t('patients.born', { date: wording.date(birth) });
 
   async function remove({ id, name }: Patient): Promise<void> {
     const question = { title: t('patients.remove.title', { name }), message: t('patients.remove.message') };
@@ -71,7 +81,7 @@ export function PatientForm({ patient }: { patient?: Patient }): ReactNode {
     <FormScreen form={form} title={t(patient ? 'patients.edit' : 'patients.add')} subtitle={patient?.name}>
       <Card className="gap-4">
         <TextField label={t('patients.form.name')} autoCapitalize="words" autoCorrect={false} {...form.field('name')} />
-        <DateField label={t('patients.form.dob')} {...form.field('dob')} />
+        <DateField label={t('patients.form.dob')} hint={birthInWords} {...form.field('dob')} />
         <TextField label={t('patients.form.room')} autoCorrect={false} {...form.field('room')} />
         <Chips
           label={t('patients.form.diabetesType')}

@@ -5,8 +5,9 @@ import { byAttention, byName, byRoom, searchPatients } from '../../core/patients
 import { refresh, useRecord, useRecords } from '../../lib/cache';
 import { useNow } from '../../lib/clock';
 import { useAttention } from '../../lib/insights/useAttention';
+import { useStaff } from '../../lib/session';
 import { useWording } from '../../lib/wording';
-import { AddButton, Button, EmptyState, Loaded, List, Screen, SearchField, Segments } from '../kit';
+import { Button, EmptyState, IconButton, Loaded, List, Screen, SearchField, Segments } from '../kit';
 import { AddReadingSheet } from '../vitals/AddReadingSheet';
 import { useRound } from '../vitals/round/roundStore';
 import { PatientCard } from './PatientCard';
@@ -26,6 +27,7 @@ export function PatientsScreen(): ReactNode {
   const [measuredId, setMeasuredId] = useState<string | null>(null);
   const measured = useRecord('patient', measuredId);
   const attention = useAttention(order === 'attention');
+  const isAdmin = useStaff().role === 'admin';
   const hasRound = useRound() !== null;
 
   const sorted = useMemo(
@@ -51,7 +53,7 @@ export function PatientsScreen(): ReactNode {
         <EmptyState
           icon="people-outline"
           title={t('patients.empty.title')}
-          message={t('patients.empty.message')}
+          message={t(isAdmin ? 'patients.empty.adminMessage' : 'patients.empty.message')}
           action={{ ...add, icon: 'add' }}
         />
       )}
@@ -63,7 +65,6 @@ export function PatientsScreen(): ReactNode {
       tab
       scroll={false}
       title={t('kit.tabs.patients')}
-      floating={hasPatients && <AddButton {...add} />}
       actions={
         hasPatients && (
           <Button
@@ -84,7 +85,8 @@ export function PatientsScreen(): ReactNode {
         ListEmptyComponent={empty}
         maxToRenderPerBatch={4}
         ListFooterComponent={
-          patients.status === 'ready' ? (
+          // An admin restores patients from Settings.
+          patients.status === 'ready' && !isAdmin ? (
             <Button
               compact
               variant="quiet"
@@ -97,7 +99,11 @@ export function PatientsScreen(): ReactNode {
         ListHeaderComponent={
           hasPatients ? (
             <View className="gap-3">
-              <SearchField label={t('patients.search')} value={search} onChange={setSearch} />
+              <View className="flex-row items-center gap-2">
+                <SearchField className="flex-1" label={t('patients.search')} value={search} onChange={setSearch} />
+                {/* Floating, it would cover the Add reading button of whichever row lay beneath. */}
+                <IconButton icon="add" variant="primary" {...add} />
+              </View>
               <Segments
                 label={t('patients.order.label')}
                 options={ORDERS.map((value) => ({ value, label: t(`patients.order.${value}`) }))}

@@ -94,9 +94,14 @@ export function AgendaRow(row: AgendaRowProps): ReactNode {
   if (item.kind === 'day') return <GroupTitle className="px-1 pt-3">{day(item.date, now)}</GroupTitle>;
   if (item.kind === 'event') {
     return (
-      <Card flush>
-        <EventRow occurrence={item.occurrence} />
-      </Card>
+      <View className="gap-3">
+        <Text size="lead" bold className="px-4 pb-1 pt-2">
+          {time(item.at)}
+        </Text>
+        <Card flush>
+          <EventRow occurrence={item.occurrence} />
+        </Card>
+      </View>
     );
   }
 

@@ -11,13 +11,12 @@ import {
   Banner,
   Button,
   EmptyState,
-  IconButton,
   List,
   Loaded,
   Screen,
   SearchField,
   Segments,
-  Text,
+  Stepper,
   toggled,
 } from '../kit';
 import { DoseSheet, type DoseChoice } from '../medicines/DoseSheet';
@@ -128,24 +127,13 @@ export function ScheduleScreen(): ReactNode {
       floating={<AddButton label={t('events.add')} onPress={() => router.push(`/events/new?date=${first}`)} />}
     >
       <View className="flex-row flex-wrap items-center gap-x-2 pb-1 pl-1 pr-4">
-        <View className="grow-[9] flex-row items-center">
-          <IconButton
-            compact
-            icon="chevron-back"
-            label={t(`medicines.schedule.previous.${span}`)}
-            disabled={first <= earliest}
-            onPress={() => show(addDays(first, -days))}
-          />
-          <Text role="heading" aria-level={2} aria-live="polite" bold className="grow text-center">
-            {shown}
-          </Text>
-          <IconButton
-            compact
-            icon="chevron-forward"
-            label={t(`medicines.schedule.next.${span}`)}
-            onPress={() => show(addDays(first, days))}
-          />
-        </View>
+        <Stepper
+          span={span}
+          shown={shown}
+          atEarliest={first <= earliest}
+          onStep={(direction) => show(addDays(first, direction * days))}
+          className="grow-[9]"
+        />
         <Segments
           label={t('medicines.schedule.span')}
           options={SPANS.map((value) => ({ value, label: t(`medicines.schedule.${value}`) }))}

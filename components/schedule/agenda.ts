@@ -20,7 +20,7 @@ export type AgendaItem = { key: string } & (
   | { kind: 'day'; date: CalendarDate }
   | { kind: 'slot'; dueAt: Instant; tally: Tally; open: boolean }
   | { kind: 'doses'; patient: Patient; doses: Dose[] }
-  | { kind: 'event'; occurrence: Occurrence }
+  | { kind: 'event'; at: Instant; occurrence: Occurrence }
 );
 
 export interface AgendaInput {
@@ -85,10 +85,8 @@ export function agendaOf({
   for (const occurrence of occurrences) {
     if (folded && pastEvents.includes(occurrence)) continue;
     const { event, start } = occurrence;
-    blocks.push({
-      at: start > from ? start : from,
-      items: [{ kind: 'event', key: `${start} ${event.id}`, occurrence }],
-    });
+    const at = start > from ? start : from;
+    blocks.push({ at, items: [{ kind: 'event', key: `${start} ${event.id}`, at, occurrence }] });
   }
   for (const [dueAt, all] of groupBy(doses, (dose) =>
     dose.order.asNeeded ? `${dose.dueAt.slice(0, 16)}:00.000Z` : dose.dueAt,

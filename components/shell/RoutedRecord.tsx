@@ -1,25 +1,49 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { Records } from '../../core/api/records';
-import { useRecord, useRecords } from '../../lib/cache';
-import { EmptyState, Loaded, Screen } from '../kit';
+import { useRecord, useRecords, type Row } from '../../lib/cache';
+import { useWording } from '../../lib/wording';
+import { EmptyState, goBack, Loaded, Screen } from '../kit';
 
-interface RoutedRecordProps<Type extends 'dietPlan' | 'event'> {
-  type: Type;
-  title: string;
-  goneMessage: string;
-  children: (record: Records[Type]) => ReactNode;
-}
+const TEXTS = {
+  patient: { title: 'patients.sections.label', gone: 'patients.missing' },
+  medication: { title: 'medicines.title', gone: 'errors.not_found' },
+  dietPlan: { title: 'diet.editPlan', gone: 'diet.planGone' },
+  event: { title: 'events.edit', gone: 'events.gone' },
+} as const;
 
-/** Finds the record that the route's `id` names. */
-export function RoutedRecord<Type extends 'dietPlan' | 'event'>(props: RoutedRecordProps<Type>): ReactNode {
-  const { type, title, goneMessage, children } = props;
-  const list = useRecords(type);
-  const record = useRecord(type, useLocalSearchParams<{ id: string }>().id);
-  if (record && !record.removedAt) return children(record as Records[Type]);
+type RoutedType = keyof typeof TEXTS;
+
+/** Stands in for a record's screen while it loads, and when it is deleted or out of one's scope. */
+export function MissingRecord({ type }: { type: RoutedType }): ReactNode {
+  const { t } = useWording();
+  const patients = useRecords('patient');
+  const records = useRecords(type);
   return (
-    <Screen title={title}>
-      <Loaded query={list}>{() => <EmptyState icon="trash-outline" title={goneMessage} />}</Loaded>
+    <Screen title={t(TEXTS[type].title)}>
+      <Loaded<unknown> query={patients.status === 'ready' ? records : patients}>
+        {() => (
+          <EmptyState
+            icon="help-circle-outline"
+            title={t('kit.missing')}
+            message={t(TEXTS[type].gone)}
+            action={{ label: t('kit.goBack'), onPress: goBack }}
+          />
+        )}
+      </Loaded>
     </Screen>
   );
+}
+
+interface RoutedRecordProps<Type extends RoutedType> {
+  type: Type;
+  children: (record: Row<Type>) => ReactNode;
+}
+
+const isDeleted = (record: object): boolean =>
+  Boolean(('archived' in record && record.archived) || ('removedAt' in record && record.removedAt));
+
+/** Finds the record that the route's `id` names. */
+export function RoutedRecord<Type extends RoutedType>({ type, children }: RoutedRecordProps<Type>): ReactNode {
+  const record = useRecord(type, useLocalSearchParams<{ id: string }>().id);
+  return record && !isDeleted(record) ? children(record) : <MissingRecord type={type} />;
 }

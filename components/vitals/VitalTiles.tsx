@@ -19,29 +19,22 @@ interface VitalTilesProps {
 
 const UNREMARKABLE: Level[] = ['inRange', 'unjudged'];
 
-/** The three vitals at a glance. The chosen one is shown in full beneath. */
+/** The three vitals at a glance. Tiles wrap and never shrink, since 128/75 broken over two lines reads as 128/7. */
 export function VitalTiles({ history, limits, now, value, onChange }: VitalTilesProps): ReactNode {
   const wording = useWording();
   const { t } = wording;
 
   /** The unit, and a word when the value is old or out of range. */
-  function remarkOn(latest: Reading): { text: string; color: 'muted' | 'low' | 'high' } {
+  function remarkOn(latest: Reading): { unit: string; word?: string; color: 'muted' | 'low' | 'high' } {
     const status = statusOf(latest, limits, history);
-    const stale = isStale(latest, now);
-    const outside = !stale && !UNREMARKABLE.includes(status.level);
-    const parts = [
-      !latest.beyondRange && shownUnit(latest.metric, wording.facility),
-      stale && t('vitals.stale'),
-      outside && formatStatus(status, latest.metric, wording),
-    ];
-    return {
-      text: parts.filter(Boolean).join(' · '),
-      color: !outside ? 'muted' : status.level === 'low' ? 'low' : 'high',
-    };
+    const unit = latest.beyondRange ? '' : shownUnit(latest.metric, wording.facility);
+    if (isStale(latest, now)) return { unit, word: t('vitals.stale'), color: 'muted' };
+    if (UNREMARKABLE.includes(status.level)) return { unit, color: 'muted' };
+    return { unit, word: formatStatus(status, latest.metric, wording), color: status.level === 'low' ? 'low' : 'high' };
   }
 
   return (
-    <View role="tablist" aria-label={t('vitals.latest.label')} className="flex-row gap-2">
+    <View role="tablist" aria-label={t('vitals.latest.label')} className="flex-row flex-wrap gap-2">
       {METRICS.map((metric) => {
         const latest = latestOf(history, metric);
         const remark = latest && remarkOn(latest);
@@ -51,7 +44,7 @@ export function VitalTiles({ history, limits, now, value, onChange }: VitalTiles
             role="tab"
             aria-selected={metric === value}
             onPress={() => onChange(metric)}
-            className={`min-h-touch min-w-[92px] shrink grow basis-auto rounded-field border-2 px-2.5 py-1.5 active:opacity-70 ${metric === value ? 'border-primary bg-card' : 'border-transparent bg-well'}`}
+            className={`min-h-touch grow basis-auto rounded-field border-2 px-2.5 py-1.5 active:opacity-70 ${metric === value ? 'border-primary bg-card' : 'border-transparent bg-well'}`}
           >
             <Text size="caption" bold color={metric === value ? 'primary' : 'muted'}>
               {t(`vitals.shortMetric.${metric}`)}
@@ -59,9 +52,14 @@ export function VitalTiles({ history, limits, now, value, onChange }: VitalTiles
             <Text size="lead" bold color={latest && !isStale(latest, now) ? 'ink' : 'muted'}>
               {latest ? formatReadingValue(latest, wording) : '–'}
             </Text>
-            {remark && (
-              <Text size="caption" color={remark.color} bold={remark.color !== 'muted'}>
-                {remark.text}
+            {remark?.unit ? (
+              <Text size="caption" color="muted">
+                {remark.unit}
+              </Text>
+            ) : null}
+            {remark?.word && (
+              <Text size="caption" color={remark.color} bold>
+                {remark.word}
               </Text>
             )}
           </Pressable>

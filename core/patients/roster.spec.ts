@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { patientRow, stored } from '../../tests/support/vitals';
-import { byAttention, byName, byRoom, lookAlikes, searchPatients } from './roster';
+import { byAttention, byName, byRoom, lookAlikes, searchPatients, withoutRoomWord } from './roster';
 
 const names = (patients) => patients.map(({ name }) => name);
 
@@ -41,4 +41,10 @@ it('puts a recheck first, then the most pressing step, then open alerts', () => 
   ];
   const steps = new Map(Object.entries({ Review: { rank: 1 }, Pressing: { rank: 9 } }));
   expect(names(patients.sort(byAttention(steps)))).toEqual(['Low', 'Pressing', 'Review', 'Alerts', 'Well']);
+});
+
+it('drops the word "room" before a number, and nothing of a name', () => {
+  const typed = ['Room 12b', ' rm.4', 'Hab. A-3', 'habitación #7', 'Roombay', 'Habib 2', 'Room Rose'];
+  expect(typed.map(withoutRoomWord)).toEqual(['12b', '4', 'A-3', '7', 'Roombay', 'Habib 2', 'Room Rose']);
+  expect(names(searchPatients([patientRow('Test Patient', '12')], 'Room 12'))).toEqual(['Test Patient']);
 });

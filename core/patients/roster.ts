@@ -43,9 +43,14 @@ export function byAttention(steps: ReadonlyMap<string, { rank: number }>): (a: P
     awaitsRecheck(b) - awaitsRecheck(a) || rank(b) - rank(a) || b.openAlerts - a.openAlerts || byRoom(a, b);
 }
 
+const ROOM_WORD = /^(room|rm|habitaci[oó]n|hab)[\s.:#]*(?=\d|\b[a-z]\W?\d)/i;
+
+/** "Room 12" as "12", since every screen puts the word before it in the reader's language. */
+export const withoutRoomWord = (typed: string): string => typed.trim().replace(ROOM_WORD, '');
+
 /** Those whose name or room holds every typed word, in any order, case or accent. */
 export function searchPatients<Row extends Named>(patients: readonly Row[], typed: string): Row[] {
-  const words = withoutMarks(typed).split(' ');
+  const words = withoutMarks(withoutRoomWord(typed)).split(' ');
   return patients.filter((patient) => words.every((word) => keysOf(patient).searched.includes(word)));
 }
 

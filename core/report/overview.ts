@@ -4,7 +4,7 @@ import { describeInsight, describeState } from '../insights/wording';
 import type { Wording } from '../languages/wording';
 import { SEVERE_LOW_GLUCOSE, type Limits } from '../vitals/limits';
 import { READINGS_FOR_VARIABILITY } from '../vitals/statistics';
-import { figuresOf, formatShare, judgeAll, type Judged } from '../vitals/trend';
+import { figuresOf, formatShares, judgeAll, type Judged } from '../vitals/trend';
 import type { Metric } from '../vitals/units';
 import { formatChange, formatLimits, formatQuantity, formatReadingValue, formatValue } from '../vitals/wording';
 import { chart, CHART_WIDTH } from './charts';
@@ -18,7 +18,7 @@ function glucoseFigures(judged: readonly Judged[], limits: Limits, wording: Word
   const { count, mean, cvPct, tally } = figuresOf(judged, 'glucose');
   if (mean === null) return null;
   const readings = judged.map(({ reading }) => reading);
-  const share = (part: number): string => t('report.percent', { percent: formatShare(part, count) });
+  const share = (part: keyof typeof tally): string => t('report.percent', { percent: formatShares(tally)[part] });
   const severe = t('report.figures.severe', {
     severe: readings.filter(({ value1 }) => value1 < SEVERE_LOW_GLUCOSE).length,
     threshold: formatValue(SEVERE_LOW_GLUCOSE, 'glucose', wording),
@@ -30,13 +30,9 @@ function glucoseFigures(judged: readonly Judged[], limits: Limits, wording: Word
       formatQuantity(mean, 'glucose', wording),
       t('report.figures.readings', { count }),
     ),
-    tile(t('report.figures.inRange'), share(tally.within), formatLimits(limits, 'glucose', wording)),
-    tile(t('report.figures.lows'), `${tally.below} (${share(tally.below)})`, severe),
-    tile(
-      t('report.figures.highs'),
-      `${tally.above} (${share(tally.above)})`,
-      t('report.figures.extremes', { extremes }),
-    ),
+    tile(t('report.figures.inRange'), share('within'), formatLimits(limits, 'glucose', wording)),
+    tile(t('report.figures.lows'), `${tally.below} (${share('below')})`, severe),
+    tile(t('report.figures.highs'), `${tally.above} (${share('above')})`, t('report.figures.extremes', { extremes })),
     cvPct === null
       ? tile(t('report.figures.variability'), '—', t('report.figures.needs', { needed: READINGS_FOR_VARIABILITY }))
       : tile(t('report.figures.variability'), t('report.percent', { percent: number(cvPct, 1) })),

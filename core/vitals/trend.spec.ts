@@ -4,7 +4,7 @@ import { START, stored } from '../../tests/support/vitals';
 import { DAY, HOUR } from '../time/instants';
 import { DEFAULT_LIMITS } from './limits';
 import { statusOf } from './status';
-import { figuresOf, formatShare, judgeAll, lastDays } from './trend';
+import { figuresOf, formatShares, judgeAll, lastDays } from './trend';
 
 const figures = (readings, metric, limits = DEFAULT_LIMITS) => figuresOf(judgeAll(readings, metric, limits), metric);
 
@@ -50,6 +50,10 @@ it('judges each weight as its alert does', () => {
   );
 });
 
-it('never rounds a single low away', () => {
-  expect([0, 1, 360, 719, 720].map((count) => formatShare(count, 720))).toEqual(['0', '<1', '50', '>99', '100']);
+it.each([
+  ['add up to 100', [3, 22, 3], ['11', '78', '11']],
+  ['never round a single low away', [1, 719, 0], ['<1', '>99', '0']],
+  ['are whole when all agree', [0, 0, 9], ['0', '0', '100']],
+])('gives shares that %s', (_, [below, within, above], shown) => {
+  expect(Object.values(formatShares({ below, within, above }))).toEqual(shown);
 });

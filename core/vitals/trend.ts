@@ -57,9 +57,20 @@ export function figuresOf(judged: readonly Judged[], metric: Metric): Figures {
   };
 }
 
-/** A whole percentage that never rounds a single low away to 0%, or a single miss up to 100%. */
-export function formatShare(count: number, total: number): string {
-  const percent = (100 * count) / total;
-  if (percent > 0 && percent < 1) return '<1';
-  return percent > 99 && percent < 100 ? '>99' : `${Math.round(percent)}`;
+const PARTS = ['below', 'within', 'above'] as const;
+
+/** Whole percentages that add up to 100, and never round a single low away to 0% or a single miss up to 100%. */
+export function formatShares(tally: Figures['tally']): Record<keyof Figures['tally'], string> {
+  const total = tally.below + tally.within + tally.above;
+  const shares = PARTS.map((part) => {
+    const exact = (100 * tally[part]) / total;
+    return { part, exact, whole: Math.floor(exact) };
+  });
+  const spare = shares.reduce((left, { whole }) => left - whole, 100);
+  for (const share of [...shares].sort((a, b) => (b.exact % 1) - (a.exact % 1)).slice(0, spare)) share.whole += 1;
+  const written = shares.map(({ part, exact, whole }) => [
+    part,
+    exact > 0 && exact < 1 ? '<1' : exact > 99 && exact < 100 ? '>99' : `${whole}`,
+  ]);
+  return Object.fromEntries(written);
 }

@@ -208,7 +208,10 @@ it('takes a pressure from a cuff once the caretaker confirms the patient', async
   await expectAccessible(page);
   await button(page, 'Yes, use it').click();
   await button(page, 'Save').click();
-  await expect.poll(() => admin.readings(patient)).toMatchObject([{ metric: 'bp', value1: 132, value2: 78 }]);
+  await expect
+    .poll(() => admin.readings(patient))
+    .toMatchObject([{ metric: 'bp', value1: 132, value2: 78, source: 'device' }]);
+  await see(page, 'From a device');
 });
 
 it('gives a real facility no simulated meter and no demo buttons', async () => {

@@ -61,7 +61,7 @@ it('changes a password, and gives the next person Patients after a sign-out', as
   await see(page, 'Password saved');
   await server.client().call('verifyPassword', { body: { email: admin.email, password: 'a newer password' } });
 
-  await page.getByRole('img', { name: 'Signed in as Test Admin' }).waitFor();
+  await see(page, 'Signed in as Test Admin');
   await button(page, 'Sign out').click();
   await see(page, 'Send code');
   expect(await text(page, 'Password saved').count()).toBe(0);

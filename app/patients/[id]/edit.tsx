@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PatientForm } from '../../../components/patients/PatientForm';
-import { RoutedPatient } from '../../../components/patients/RoutedPatient';
+import { RoutedRecord } from '../../../components/shell/RoutedRecord';
 
 export default function EditPatientRoute(): ReactNode {
-  return <RoutedPatient>{(patient) => <PatientForm key={patient.id} patient={patient} />}</RoutedPatient>;
+  return <RoutedRecord type="patient">{(patient) => <PatientForm key={patient.id} patient={patient} />}</RoutedRecord>;
 }

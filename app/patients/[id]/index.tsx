@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { PatientDetail } from '../../../components/patients/PatientDetail';
-import { RoutedPatient } from '../../../components/patients/RoutedPatient';
+import { RoutedRecord } from '../../../components/shell/RoutedRecord';
 
 export default function PatientRoute(): ReactNode {
-  return <RoutedPatient>{(patient) => <PatientDetail key={patient.id} patient={patient} />}</RoutedPatient>;
+  return (
+    <RoutedRecord type="patient">{(patient) => <PatientDetail key={patient.id} patient={patient} />}</RoutedRecord>
+  );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatShare, type Figures } from '../../../core/vitals/trend';
+import { formatShares, type Figures } from '../../../core/vitals/trend';
 import { shownUnit, type Metric } from '../../../core/vitals/units';
 import { formatChange, formatValue } from '../../../core/vitals/wording';
 import { useWording } from '../../../lib/wording';
@@ -28,8 +28,8 @@ function Figure({ name, value, unit }: { name: string; value: string; unit?: str
 
 function Shares({ tally }: Pick<Figures, 'tally'>): ReactNode {
   const { t } = useWording();
-  const total = tally.below + tally.within + tally.above;
-  if (total === 0) return null;
+  if (tally.below + tally.within + tally.above === 0) return null;
+  const shares = formatShares(tally);
   return (
     <View accessible className="gap-1.5">
       <Text size="caption" color="muted">
@@ -45,7 +45,7 @@ function Shares({ tally }: Pick<Figures, 'tally'>): ReactNode {
         {SHARES.map(({ part, color }) => (
           <Text key={part} size="caption" bold color={tally[part] > 0 ? color : 'muted'}>
             {t(`vitals.trend.${part}`, {
-              share: t('vitals.trend.percent', { value: formatShare(tally[part], total) }),
+              share: t('vitals.trend.percent', { value: shares[part] }),
             })}
           </Text>
         ))}

@@ -73,8 +73,6 @@ export const diet = {
   end: 'End',
   endNamed: 'End {{plan}}',
   endTitle: 'End {{plan}} for {{name}}?',
-  previousDay: 'Previous day',
-  nextDay: 'Next day',
   nothingPlanned: 'Nothing planned',
   howMuch: '{{slot}}: how much was eaten',
   notRecorded: 'How much was eaten?',

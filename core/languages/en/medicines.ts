@@ -116,8 +116,6 @@ export const medicines = {
     span: 'Days shown',
     day: 'Day',
     week: 'Week',
-    previous: { day: 'Previous day', week: 'Previous week' },
-    next: { day: 'Next day', week: 'Next week' },
     search: 'Search name, room or medicine',
     earlier: 'Earlier today',
     doses_one: '1 dose',

@@ -5,16 +5,13 @@ export const patients = {
   empty: {
     title: 'No patients yet',
     message: 'Add a patient, or ask an admin to assign some to you.',
+    adminMessage: 'Add the first, then invite your colleagues under Staff in Settings.',
   },
   noMatch: {
     title: 'No patient matches',
     message: 'Check the spelling, or search by room.',
   },
-  missing: {
-    title: 'This patient is not available',
-    message: 'They were deleted, or are not assigned to you.',
-    action: 'Go to Patients',
-  },
+  missing: 'This patient was deleted, or is not assigned to you',
   order: {
     label: 'Sort by',
     room: 'Room',

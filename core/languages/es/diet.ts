@@ -65,7 +65,7 @@ export const diet: typeof english = {
   deletePlan: 'Eliminar plan',
   deleteTitle: '¿Eliminar {{plan}}?',
   deleteMessage:
-    'Termina para todos los que lo siguen, también los pacientes de otros compañeros. De sus pacientes: {{count}}.',
+    'Termina para todos los que lo siguen, también los pacientes de sus colegas. De sus pacientes: {{count}}.',
   deleted: 'Plan eliminado',
   planGone: 'Este plan se ha eliminado',
   plans: 'Planes',
@@ -76,8 +76,6 @@ export const diet: typeof english = {
   end: 'Terminar',
   endNamed: 'Terminar {{plan}}',
   endTitle: '¿Terminar {{plan}} para {{name}}?',
-  previousDay: 'Día anterior',
-  nextDay: 'Día siguiente',
   nothingPlanned: 'Nada previsto',
   howMuch: '{{slot}}: cuánto comió',
   notRecorded: '¿Cuánto comió?',

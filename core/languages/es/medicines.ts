@@ -131,8 +131,6 @@ export const medicines: typeof english = {
     span: 'Días mostrados',
     day: 'Día',
     week: 'Semana',
-    previous: { day: 'Día anterior', week: 'Semana anterior' },
-    next: { day: 'Día siguiente', week: 'Semana siguiente' },
     search: 'Nombre, habitación o fármaco',
     earlier: 'Hoy, más temprano',
     doses_one: '1 dosis',

@@ -7,16 +7,13 @@ export const patients: typeof english = {
   empty: {
     title: 'Aún no hay pacientes',
     message: 'Añada un paciente o pida a un administrador que le asigne alguno.',
+    adminMessage: 'Añada el primero y después invite a sus colegas en Ajustes, dentro de Personal.',
   },
   noMatch: {
     title: 'Ningún paciente coincide',
     message: 'Revise la ortografía o busque por habitación.',
   },
-  missing: {
-    title: 'Este paciente no está disponible',
-    message: 'Se ha eliminado o no está a su cargo.',
-    action: 'Ir a Pacientes',
-  },
+  missing: 'Este paciente se ha eliminado o no está a su cargo',
   order: {
     label: 'Ordenar por',
     room: 'Habitación',

@@ -14,7 +14,7 @@ export const settings: typeof english = {
     limits:
       'Esta aplicación registra los cuidados y remite al médico. Nunca calcula una dosis, no es un producto sanitario y no sustituye la vigilancia del residente.',
     delivery:
-      'Las alertas necesitan conexión con el servidor. Un iPhone no las recibe con la aplicación en segundo plano, así que mantenga una estación encendida.',
+      'Las alertas necesitan conexión con el servidor. Un iPhone no las recibe con la aplicación en segundo plano, así que mantenga encendido un puesto de alertas.',
   },
   calling: {
     call: 'Llamar al tutor',

@@ -52,7 +52,7 @@ export const vitals: typeof english = {
     context: 'Contexto',
     time: 'Hora',
     addNote: 'Añadir una nota',
-    meterShows: 'El medidor muestra {{word}}',
+    meterShows: 'El glucómetro muestra {{word}}',
     limits: 'Límites {{limits}}',
     saved: 'Guardado: {{reading}} de {{name}}',
   },
