@@ -2,9 +2,11 @@ import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { MAX_REQUEST_BYTES } from '../core/api/fields';
 import { toInstant, type Instant } from '../core/time/instants';
-import { byEmail, randomCode, toTerminal, type CodeDelivery } from './accounts/codeDelivery';
+import { randomCode } from './accounts/codes';
+import { byEmail, toTerminal, type Mail } from './accounts/mail';
 import { openDatabase } from './database/open';
 import { serveApi } from './http/api';
+import { answerError } from './http/errors';
 import { serveWebApp } from './http/webApp';
 import { Hub } from './realtime/hub';
 import { withinProcess } from './realtime/notices';
@@ -18,7 +20,7 @@ const MAX_SOCKET_MESSAGE_BYTES = 1024;
 export interface Substitutes {
   now?: () => Instant;
   newCode?: () => string;
-  mail?: CodeDelivery;
+  mail?: Mail;
   demoEmail?: string;
 }
 
@@ -40,7 +42,11 @@ export async function createServer(settings: Settings, substitutes: Substitutes 
   const commit = createCommitter(db, databaseUrl ? POSTGRES_GROUPING : SQLITE_GROUPING, channel, now);
   const services: Services = { db, commit, now, mail, newCode, demoEmail };
 
-  const app = Fastify({ bodyLimit: MAX_REQUEST_BYTES, https: tls ?? null }) as unknown as FastifyInstance;
+  const app = Fastify({
+    bodyLimit: MAX_REQUEST_BYTES,
+    https: tls ?? null,
+    frameworkErrors: answerError,
+  }) as unknown as FastifyInstance;
   app.addHook('onClose', async () => {
     // Writes run in order, so an empty one waits for those still queued.
     await Promise.allSettled([commit(null, async () => undefined)]);

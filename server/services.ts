@@ -1,5 +1,5 @@
 import type { Instant } from '../core/time/instants';
-import type { CodeDelivery } from './accounts/codeDelivery';
+import type { Mail } from './accounts/mail';
 import type { Database } from './database/schema';
 import type { Commit } from './writes/committer';
 
@@ -8,7 +8,7 @@ export interface Services {
   db: Database;
   commit: Commit;
   now: () => Instant;
-  mail: CodeDelivery;
+  mail: Mail;
   newCode: () => string;
   /** The address that the demo's one tap signs in; null on a real server. */
   demoEmail: string | null;

@@ -1,9 +1,12 @@
+import { randomInt } from 'node:crypto';
 import { after, MINUTE } from '../../core/time/instants';
 import { hashSecret } from '../access/tokens';
 import type { Write } from '../writes/write';
 
 export const CODE_LIFETIME = 10 * MINUTE;
 const MAX_TRIES = 5;
+
+export const randomCode = (): string => String(randomInt(1_000_000)).padStart(6, '0');
 
 const hashCode = (email: string, code: string): string => hashSecret(`${email} ${code}`);
 

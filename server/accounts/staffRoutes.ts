@@ -1,3 +1,4 @@
+import type { Staff } from '../../core/accounts/schema';
 import { calls } from '../../core/api/calls';
 import { Refusal } from '../../core/api/refusal';
 import { findStaff } from '../access/actors';
@@ -8,15 +9,25 @@ import { announceNewScope } from '../realtime/scope';
 import { storeCode } from './codes';
 import { hasPassword } from './passwords';
 
+const addStaff = onCreate(calls.inviteStaff, {
+  async before(staff, { db }) {
+    if (await findStaff(db, staff.authSubject)) throw new Refusal('email_taken', { status: 409, field: 'email' });
+    return staff;
+  },
+});
+
 export const staffRoutes: Route[] = [
   onList(calls.listStaff),
 
-  onCreate(calls.inviteStaff, {
-    async before(staff, { db }) {
-      if (await findStaff(db, staff.authSubject)) throw new Refusal('email_taken', { status: 409, field: 'email' });
+  // A repeat mails again, which is how an admin retries after the mail server failed.
+  {
+    call: addStaff.call,
+    async handle(request, services) {
+      const staff = (await addStaff.handle(request, services)) as Staff;
+      await services.mail.sendInvitation?.(staff.authSubject, request.t);
       return staff;
     },
-  }),
+  },
 
   onChange(calls.editStaff, {
     async after(staff, previous, { gate, write }) {

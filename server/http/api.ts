@@ -4,24 +4,18 @@ import { z } from 'zod';
 import { ENTERED_AT_HEADER, SERVER_TIME_HEADER } from '../../core/api/call';
 import * as field from '../../core/api/fields';
 import { accept } from '../../core/api/refusal';
-import { i18n, languageFor, LANGUAGES, type Language } from '../../core/languages';
 import { admit } from '../access/actors';
 import { notFound } from '../access/gate';
 import type { Hub } from '../realtime/hub';
 import { serveSocket } from '../realtime/socket';
 import { ROUTES } from '../routes';
 import type { Services } from '../services';
-import { refusalFor, toApiError } from './errors';
+import { answerError } from './errors';
 import { createRateLimits } from './rateLimits';
+import { readerOf } from './reader';
 import type { Admitted } from './route';
 
 const headers = z.object({ 'idempotency-key': field.id.optional(), [ENTERED_AT_HEADER]: field.instant.optional() });
-const translators = Object.fromEntries(LANGUAGES.map((language) => [language, i18n.getFixedT(language)]));
-
-function readerOf(request: FastifyRequest): Pick<Admitted, 'language' | 't'> {
-  const language: Language = languageFor(request.headers['accept-language']);
-  return { language, t: translators[language] as Admitted['t'] };
-}
 
 const bearerOf = (request: FastifyRequest): string | undefined =>
   /^bearer +(\S+)/i.exec(request.headers.authorization ?? '')?.[1];
@@ -44,10 +38,7 @@ export async function serveApi(
     reply.header(SERVER_TIME_HEADER, services.now());
     done(null, payload);
   });
-  app.setErrorHandler((error, request, reply) => {
-    const refusal = refusalFor(error, `${request.method} ${request.routeOptions.url}`);
-    return reply.status(refusal.status).send({ error: toApiError(refusal, readerOf(request).t) });
-  });
+  app.setErrorHandler(answerError);
   app.all('/*', () => Promise.reject(notFound()));
 
   app.get('/realtime', { websocket: true }, (socket) => serveSocket(socket, hub, services));

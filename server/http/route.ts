@@ -1,8 +1,6 @@
 import type { FastifyRequest } from 'fastify';
-import type { TFunction } from 'i18next';
 import type { AnswerOf, BodyOf, Call, Origin, QueryOf, SubjectOf } from '../../core/api/call';
 import { referencesIn } from '../../core/api/records';
-import type { Language } from '../../core/languages';
 import type { Instant } from '../../core/time/instants';
 import { actorIdOf, type Actor, type ActorFor, type StaffActor, type Viewer } from '../access/actors';
 import { Gate, notFound } from '../access/gate';
@@ -11,17 +9,16 @@ import { claimKey, findRecord } from '../database/queries';
 import type { Database } from '../database/schema';
 import type { Services } from '../services';
 import type { Write } from '../writes/write';
+import type { Reader } from './reader';
 
 /** A request whose caller was admitted and whose input passed the call's schemas. */
-export interface Admitted {
+export interface Admitted extends Reader {
   actor: Actor | undefined;
   id: string | undefined;
   body: unknown;
   query: unknown;
   idempotencyKey: string | undefined;
   enteredAt: Instant | undefined;
-  language: Language;
-  t: TFunction;
   request: FastifyRequest;
 }
 

@@ -115,6 +115,10 @@ it("leaves a former caretaker only the room of urgent alerts and their own, and 
   expect([await retract(colleagues), await retract(await mark(caretaker))]).toEqual([404, 200]);
 });
 
+it('answers a broken address in the usual shape', async () => {
+  expect((await server.app.inject('/api/patients/%zz')).json().error.code).toBe('malformed_request');
+});
+
 it('refuses a request that is too large or no JSON', async () => {
   const post = async (body) => {
     const headers = { authorization: `Bearer ${admin.token}`, 'content-type': 'application/json' };

@@ -4,12 +4,10 @@ import type { BatchOutcome } from '../../core/vitals/calls';
 import type { Reading } from '../../core/vitals/schema';
 import { summariseGlucose } from '../../core/vitals/statistics';
 import { METRICS } from '../../core/vitals/units';
-import { notFound } from '../access/gate';
-import { seesPatient } from '../access/visibility';
 import { resolveAlerts } from '../alerts/resolve';
 import { toApiError } from '../http/errors';
 import { newestFirst } from '../http/paging';
-import { onChange, type RecordContext } from '../http/recordRoutes';
+import { idTaken, onChange, type RecordContext } from '../http/recordRoutes';
 import { onRequest, onWrite, type Route } from '../http/route';
 import { readingsOf } from './queries';
 import { storeReadings, type Receipt } from './store';
@@ -46,7 +44,9 @@ export const readingRoutes: Route[] = [
     const reading = calls.addReading.build(context.body, context.origin);
     const receipt = (await storeReadings([reading], context)).get(reading) as Receipt;
     if ('refusal' in receipt) throw receipt.refusal;
-    return receipt.record;
+    const view = await context.gate.view('reading', receipt.record);
+    if (!view) throw idTaken();
+    return view;
   }),
 
   onWrite(calls.addReadings, async (context) => {
@@ -66,11 +66,6 @@ export const readingRoutes: Route[] = [
   }),
 
   onChange(calls.retractReading, {
-    async before(fields, reading, { actor, gate }) {
-      const formerCaretaker = !seesPatient(actor, await gate.open('patient', reading.patientId));
-      if (formerCaretaker && reading.enteredBy !== actor.staff.id) throw notFound();
-      return fields;
-    },
     after: ({ id, patientId }, _, { write }) => resolveAlerts(write, { patientId, sourceId: id }, 'entered_in_error'),
   }),
 

@@ -30,6 +30,9 @@ export const common = {
   reason: 'Reason',
   enteredInError: 'Entered in error',
   mail: {
+    invitationSubject: 'You are invited to Diabetes Care',
+    invitationBody:
+      'An admin of your care home has added you to Diabetes Care. Open the app and sign in with this address. Your admin can tell you the server’s address.',
     codeSubject: 'Your Diabetes Care sign-in code',
     codeBody: 'Your sign-in code is {{code}}. It works once, for 10 minutes.',
   },
@@ -71,9 +74,10 @@ export const common = {
     has_password: 'This colleague has a password. Reset it first if it is forgotten',
     codes_are_mailed: 'This server sends codes by email. Your colleague can ask for one at sign-in',
     meter_not_paired: 'This meter is not paired with this patient',
-    malformed_request: 'The request could not be read as JSON',
+    malformed_request: 'The request could not be read. Check its address and its JSON',
     request_too_large: 'A request can hold at most 1 MB',
     too_many_requests: 'Too many attempts. Wait a few minutes and try again',
+    invitation_not_mailed: 'The colleague was added, but the email could not be sent. Try again, or tell them yourself',
     mail_failed: 'The email could not be sent. Use your password, or tell an admin',
     storage_full: 'The server’s disk is full, so nothing was stored. Tell an admin',
     storage_unavailable: 'The server cannot reach its database. Try again shortly',

@@ -32,6 +32,9 @@ export const common: typeof english = {
   reason: 'Motivo',
   enteredInError: 'Registrado por error',
   mail: {
+    invitationSubject: 'Le han invitado a Diabetes Care',
+    invitationBody:
+      'Un administrador de su centro le ha añadido a Diabetes Care. Abra la aplicación y acceda con esta dirección. Su administrador puede indicarle la dirección del servidor.',
     codeSubject: 'Su código de acceso a Diabetes Care',
     codeBody: 'Su código de acceso es {{code}}. Sirve una sola vez, durante 10 minutos.',
   },
@@ -74,9 +77,11 @@ export const common: typeof english = {
     has_password: 'Esta persona tiene contraseña. Restablézcala primero si la ha olvidado',
     codes_are_mailed: 'Este servidor envía los códigos por correo. Puede pedirse uno al acceder',
     meter_not_paired: 'Este glucómetro no está vinculado a este paciente',
-    malformed_request: 'No se pudo leer la solicitud como JSON',
+    malformed_request: 'No se pudo leer la solicitud. Revise su dirección y su JSON',
     request_too_large: 'Una solicitud admite como máximo 1 MB',
     too_many_requests: 'Demasiados intentos. Espere unos minutos y vuelva a intentarlo',
+    invitation_not_mailed:
+      'Se ha añadido a la persona, pero no se pudo enviar el correo. Inténtelo de nuevo o avísela usted',
     mail_failed: 'No se pudo enviar el correo. Use su contraseña o avise a un administrador',
     storage_full: 'El disco del servidor está lleno y no se ha guardado nada. Avise a un administrador',
     storage_unavailable: 'El servidor no puede acceder a su base de datos. Inténtelo de nuevo en breve',
