@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { SOCKET_SIGNED_OUT } from '../../core/api/records';
 import { HOUR, MINUTE } from '../../core/time/instants';
@@ -74,6 +75,35 @@ it('lists every status newest first, in pages that neither skip nor repeat', asy
   expect((await admin.alerts()).map(({ id }) => id)).toEqual(all.map(({ id }) => id));
   expect(await admin.list('listAlerts', { query: { status: 'resolved' } })).toHaveLength(10);
   expect(await admin.list('listAlerts', { query: { status: 'unresolved' } })).toHaveLength(290);
+});
+
+it("pages a caretaker's old resolved alerts across patients, and drops other people's after 30 days", async () => {
+  const { admin, patient, assigned } = await staffedHome(server);
+  const [second, former] = [await admin.addPatient(), await admin.addPatient()];
+  const assign = ({ id }, staffIds) => admin.call('assignCaretakers', { id, body: { staffIds } });
+  for (const each of [second, former]) await assign(each, [assigned.staff.id]);
+  for (const [of, count] of [
+    [second, 5],
+    [patient, 150],
+    [former, 2],
+    [patient, 150],
+    [second, 5],
+  ]) {
+    await server.moveClock(MINUTE);
+    await admin.call('addReadings', { body: { items: Array.from({ length: count }, () => admin.reading(of, 50)) } });
+  }
+  await assign(former, []);
+  const ofHome = server.services.db.updateTable('alert').where('facilityId', '=', admin.facility.id);
+  await ofHome.set({ status: 'resolved' }).execute();
+  const resolvedIds = async (who, patientIds?) =>
+    (await who.list('listAlerts', { query: { status: 'resolved' } }))
+      .filter(({ patientId }) => patientIds?.includes(patientId) ?? true)
+      .map(({ id }) => id);
+  expect(await resolvedIds(assigned)).toEqual(await resolvedIds(admin));
+
+  await ofHome.set({ createdAt: sql`'2001' || substr("createdAt", 5)` }).execute();
+  expect(await resolvedIds(assigned)).toHaveLength(310);
+  expect(await resolvedIds(assigned)).toEqual(await resolvedIds(admin, [patient.id, second.id]));
 });
 
 it('takes a fall by hand once, as urgent, from those who may see the patient', async () => {

@@ -1,43 +1,20 @@
-import { byNewest, handle, isRoomOnly } from '../../core/alerts/lifecycle';
+import { handle, isRoomOnly } from '../../core/alerts/lifecycle';
 import { address } from '../../core/alerts/recipients';
-import type { Alert, AlertStatus } from '../../core/alerts/schema';
+import type { Alert } from '../../core/alerts/schema';
 import { calls } from '../../core/api/calls';
 import { Refusal } from '../../core/api/refusal';
 import { actorIdOf } from '../access/actors';
 import { insertRows } from '../database/queries';
-import { newestFirst } from '../http/paging';
 import { onCreate } from '../http/recordRoutes';
 import { onRequest, onWrite, type Route } from '../http/route';
+import { alertsWithIds, listAlerts } from './list';
 import { activeStaffOf } from './raise';
 import { shiftRoutes } from './shiftRoutes';
 import { stationRoutes } from './stationRoutes';
 import { loadTimeline } from './timeline';
 
-const pages = newestFirst('createdAt', 200);
-const UNRESOLVED: AlertStatus[] = ['open', 'acknowledged'];
-
 export const alertRoutes: Route[] = [
-  // Each query is shaped to follow an index in order, so that years of resolved alerts are neither sorted nor read.
-  onRequest(calls.listAlerts, async ({ actor, gate, db, query: { status, patientId, after } }) => {
-    const archived = db
-      .selectFrom('patient')
-      .select('id')
-      .where('facilityId', '=', actor.facility.id)
-      .where('archived', '=', true);
-    const having = (statuses: AlertStatus[]): Promise<Alert[]> =>
-      gate.list('alert', (all) => {
-        const page = pages.select(patientId ? all.where('patientId', '=', patientId) : all, after);
-        // An entry that arrives after archiving can still raise an alert, which must be seen.
-        if (!statuses.includes('resolved')) return page.where('status', 'in', statuses);
-        // Named as an exclusion, the status no longer draws SQLite from the patient's index to the facility's.
-        if (patientId) return page.where('status', 'not in', UNRESOLVED);
-        return page.where('status', '=', 'resolved').where('patientId', 'not in', archived);
-      });
-    if (status) return pages.pageOf(await having(status === 'unresolved' ? UNRESOLVED : [status]));
-    const both = [...(await having(UNRESOLVED)), ...(await having(['resolved']))];
-    const alerts = [...new Map(both.map((alert) => [alert.id, alert])).values()];
-    return pages.pageOf(alerts.sort(byNewest));
-  }),
+  onRequest(calls.listAlerts, listAlerts),
 
   onRequest(calls.getAlert, async ({ gate, subject }) => (await gate.view('alert', subject)) as Alert),
 
@@ -69,7 +46,7 @@ export const alertRoutes: Route[] = [
     if (!items.length) return;
     const receiverId = actorIdOf(actor) as string;
     const claimed = new Map(items.map(({ id, sentAt }) => [id, sentAt]));
-    const alerts = await gate.list('alert', (all) => all.where('id', 'in', [...claimed.keys()]));
+    const alerts = await alertsWithIds(gate, [...claimed.keys()]);
     const receipts = alerts.flatMap(({ id: alertId, createdAt, sentAt: lastSentAt }) => {
       const sentAt = claimed.get(alertId) as string;
       return sentAt >= createdAt && sentAt <= lastSentAt ? [{ alertId, sentAt, receiverId, receivedAt }] : [];
