@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Alert } from '../core/alerts/schema';
 import { i18n, languageFor, type Language } from '../core/languages';
 
-/** Choices that belong to this phone, whoever is signed in. */
+/** Choices that belong to this phone. What was silenced is turned back on when someone else signs in. */
 export interface Preferences {
   language: Language;
   largerText: boolean;

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import notifyKit, { AndroidImportance } from 'react-native-notify-kit';
 import { i18n } from '../../core/languages';
@@ -7,6 +8,8 @@ import { reportFault } from '../crashReports';
 
 const SERVICE = 'listening';
 
+// A stop that overtook its start would leave the service running.
+const inTurn = pLimit(1);
 let endsAt: Instant | null = null;
 let lapse: ReturnType<typeof setTimeout> | undefined;
 let finishTask: (() => void) | undefined;
@@ -19,7 +22,6 @@ notifyKit.onBackgroundEvent(async () => undefined);
 async function start(): Promise<void> {
   const name = i18n.t('alerts.channels.service');
   const channelId = await notifyKit.createChannel({ id: SERVICE, name, importance: AndroidImportance.LOW });
-  if (!endsAt) return;
   await notifyKit.displayNotification({
     id: SERVICE,
     title: i18n.t('alerts.notifications.serviceTitle'),
@@ -28,19 +30,22 @@ async function start(): Promise<void> {
   });
 }
 
-export async function listenUntil(end: Instant | null): Promise<void> {
-  const running = endsAt !== null;
-  // Android refuses to start one from the background; the next call in the foreground does.
-  if (end === endsAt || (!running && AppState.currentState !== 'active')) return;
-  endsAt = end;
-  clearTimeout(lapse);
+async function follow(end: Instant | null): Promise<void> {
+  if (end === endsAt) return;
   if (!end) {
     finishTask?.();
-    return notifyKit.stopForegroundService();
+    await notifyKit.stopForegroundService();
+  } else if (!endsAt) {
+    // Android refuses to start one from the background. After that, as after a failure, the next call tries again.
+    if (AppState.currentState !== 'active') return;
+    await start();
   }
-  lapse = setTimeout(() => listenUntil(null).catch(reportFault), elapsed(now(), end));
-  if (!running) await start();
+  endsAt = end;
+  clearTimeout(lapse);
+  if (end) lapse = setTimeout(() => listenUntil(null).catch(reportFault), elapsed(now(), end));
 }
+
+export const listenUntil = (end: Instant | null): Promise<void> => inTurn(follow, end);
 
 export const batteryRestriction = async (): Promise<(() => Promise<void>) | null> =>
   (await notifyKit.isBatteryOptimizationEnabled()) ? notifyKit.openBatteryOptimizationSettings : null;

@@ -8,7 +8,7 @@ import { now } from '../clock';
 import { reportFault } from '../crashReports';
 import { haptics } from '../haptics';
 import { cancelNotification, scheduleNotification, showNotification, type LocalNotification } from '../notifications';
-import { usePreferences } from '../preferences';
+import { setPreferences, usePreferences } from '../preferences';
 import { wordingNow } from './background';
 import { causeOf, type UnsentAlert } from './unsent';
 
@@ -27,6 +27,8 @@ interface Ledger {
   warned: Record<string, Instant | null>;
 }
 
+const emptyLedger = (staffId: string): Ledger => ({ staffId, told: {}, warned: {} });
+
 function notify(
   alert: Pick<Alert, 'kind' | 'room' | 'urgent'>,
   rest: Pick<LocalNotification, 'id' | 'body' | 'url'>,
@@ -41,15 +43,21 @@ export class Notifier {
   private burst: { urgent: boolean; at: Instant }[] = [];
 
   constructor(staffId: string) {
-    this.ledger = { staffId, told: {}, warned: {} };
+    this.ledger = emptyLedger(staffId);
   }
 
   async restore(): Promise<void> {
     const stored: Ledger | null = JSON.parse((await AsyncStorage.getItem(LEDGER_KEY)) ?? 'null');
     if (stored?.staffId === this.ledger.staffId) this.ledger = stored;
+    else {
+      // What one person muted must not stay silent for the next.
+      if (stored) setPreferences({ mutedAlertKinds: [], doseReminders: true });
+      await this.forget();
+    }
   }
 
-  forget = (): Promise<void> => AsyncStorage.removeItem(LEDGER_KEY);
+  /** Keeps only who it was. */
+  forget = (): Promise<void> => AsyncStorage.setItem(LEDGER_KEY, JSON.stringify(emptyLedger(this.ledger.staffId)));
 
   hasWarnedOf = (cause: string): boolean => cause in this.ledger.warned;
 

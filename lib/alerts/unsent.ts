@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { alertsForReadings } from '../../core/alerts/fromReadings';
 import type { Alert, AlertDraft } from '../../core/alerts/schema';
-import type { Reading } from '../../core/vitals/schema';
+import { groupBy } from '../../core/groupBy';
 import { chartNow, recordNow, recordsNow } from '../cache';
 import { now } from '../clock';
 import type { Entry } from '../outbox';
@@ -19,15 +19,14 @@ export const causeOf = ({ kind, sourceId }: Pick<AlertDraft, 'kind' | 'sourceId'
 export const useUnsentAlerts = create<UnsentAlert[]>(() => []);
 
 export function unsentAlerts(entries: readonly Entry[]): UnsentAlert[] {
-  const found: UnsentAlert[] = [];
-  const readingsByPatient = new Map<string, Reading[]>();
-  for (const { type, record, change } of entries) {
-    if (change) continue;
-    if (type === 'alert' && record.patientId)
-      found.push({ ...record, cause: causeOf(record), patientId: record.patientId });
-    if (type === 'reading' && !readingsByPatient.get(record.patientId)?.push(record))
-      readingsByPatient.set(record.patientId, [record]);
-  }
+  const created = entries.filter(({ change }) => !change);
+  const found = created.flatMap(({ type, record }): UnsentAlert[] =>
+    type === 'alert' && record.patientId ? [{ ...record, cause: causeOf(record), patientId: record.patientId }] : [],
+  );
+  const readingsByPatient = groupBy(
+    created.flatMap(({ type, record }) => (type === 'reading' ? [record] : [])),
+    ({ patientId }) => patientId,
+  );
   for (const [patientId, readings] of readingsByPatient) {
     const patient = recordNow('patient', patientId);
     if (!patient) continue;

@@ -14,8 +14,8 @@ export interface ScheduledNotification extends LocalNotification {
   at: Instant;
 }
 
-/** iOS refuses a time that has passed by the moment it is handed over. */
-const SHORTEST_DELAY = SECOND;
+/** iOS rounds a time down to the second, and refuses one that has passed by the moment it is handed over. */
+const SHORTEST_DELAY = 1.5 * SECOND;
 
 const inTurn = pLimit(1);
 /** What this run of the app has scheduled, so that an unchanged notification is left alone. */
