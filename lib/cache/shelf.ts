@@ -20,6 +20,8 @@ export class Shelf {
   private readonly prefix: string;
   private readonly sizes = new Map<Slice, number>();
   private readonly inTurn = pLimit(1);
+  /** Kinds of which a slice has found no room. More of them are not worth compressing. */
+  private readonly crowdedOut = new Set<SliceKind>();
   private budget = CACHE_BUDGET;
   private closed = false;
 
@@ -49,10 +51,12 @@ export class Shelf {
   /** Makes room by dropping slices of less worth. One that still does not fit is not kept. */
   write(slice: Slice, value: unknown): Promise<void> {
     return this.inTurn(async () => {
-      if (this.closed) return;
+      const [kind] = partsOf(slice);
+      if (this.closed || (this.crowdedOut.has(kind) && !this.sizes.has(slice))) return;
       const packed = await this.vault.pack(value);
       const room = this.budget - packed.length + (this.sizes.get(slice) ?? 0);
       const evicted = packed.length > LARGEST_VALUE ? null : this.toEvict(room, worthOf(slice));
+      if (!evicted && kind !== 'list' && packed.length <= LARGEST_VALUE) this.crowdedOut.add(kind);
       await this.drop(evicted ?? [slice]);
       if (!evicted) return;
       await this.vault.store.multiSet([[this.prefix + slice, packed]]);
@@ -61,6 +65,7 @@ export class Shelf {
   }
 
   remove(slices: Slice[]): Promise<void> {
+    if (slices.length > 0) this.crowdedOut.clear();
     return this.inTurn(() => this.drop(slices));
   }
 

@@ -73,10 +73,11 @@ export class Views {
       .has(slice);
   }
 
-  /** Without archived patients, their records, and records that were removed or resolved. */
+  /** Without archived patients, their records other than alerts, and records that were removed or resolved. */
   list<Type extends ListType>(type: Type): Row<Type>[] {
     const all = type === 'patient' ? this.patientRows() : this.records(type);
-    const visible = type === 'patient' ? null : this.visiblePatients();
+    // An alert can come before its patient is listed, or after the patient was archived, and must still be seen.
+    const visible = type === 'patient' || type === 'alert' ? null : this.visiblePatients();
     return this.memo.list(`current/${type}`, [all, visible], () =>
       all.filter((record) => {
         const patients = patientIdsOf(record);
