@@ -6,6 +6,7 @@ import { allergyRoutes } from './allergies/routes';
 import { deviceRoutes } from './devices/routes';
 import { dietRoutes } from './diet/routes';
 import { eventRoutes } from './events/routes';
+import { entriesRoute } from './http/entries';
 import type { Route } from './http/route';
 import { insightRoutes } from './insights/routes';
 import { medicineRoutes } from './medicines/routes';
@@ -13,7 +14,7 @@ import { operationRoutes } from './operations/routes';
 import { patientRoutes } from './patients/routes';
 import { readingRoutes } from './readings/routes';
 
-export const ROUTES: Route[] = [
+const SUBJECT_ROUTES: Route[] = [
   ...operationRoutes,
   ...signInRoutes,
   ...facilityRoutes,
@@ -28,3 +29,5 @@ export const ROUTES: Route[] = [
   ...eventRoutes,
   ...insightRoutes,
 ];
+
+export const ROUTES: Route[] = [...SUBJECT_ROUTES, entriesRoute(SUBJECT_ROUTES)];

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { describeProblem } from '../../core/api/refusal';
-import { correctEntry, type Entry } from '../../lib/outbox';
+import { correctEntries, type Entry } from '../../lib/outbox';
 import { useWording } from '../../lib/wording';
 import { Banner, DateField, FormSheet, MomentField, showMessage, TextField, useForm } from '../kit';
 import { kindOf, patientsOf } from './describeEntry';
@@ -13,7 +13,7 @@ export function CorrectionSheet({ entry, onClose }: { entry: Entry; onClose: () 
   const form = useForm<Record<string, string>>({
     initial: Object.fromEntries(fields.map(({ name, text }) => [name, text])),
     async onSubmit(typed) {
-      await correctEntry(entry, correctedBody(entry, fields, typed));
+      await correctEntries([entry], () => correctedBody(entry, fields, typed));
       showMessage(t('offline.notSaved.queued'));
       onClose();
     },

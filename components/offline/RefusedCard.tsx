@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { describeProblem } from '../../core/api/refusal';
@@ -10,6 +11,7 @@ import { useWording } from '../../lib/wording';
 import { attempt, Banner, Button, Card, confirm, Text } from '../kit';
 import { detailsOf, kindOf, patientsOf, summaryOf, type Lot, type NameOf } from './describeEntry';
 import { correctableFields } from './entryFields';
+import { isOvertaken, placeOf, remedyFor, type Remedy } from './remedies';
 
 const MOST_LISTED = 3;
 
@@ -37,7 +39,10 @@ export function RefusedCard({ lot, onCorrect }: { lot: Lot; onCorrect: (entry: E
     lot.length > 1 ? t('offline.notSaved.meterReadings', { count: lot.length }) : summaryOf(entry, wording, nameOf);
   const patients = patientsOf(entry, wording);
   const outOfScope = entry.refusal?.code === 'not_found';
-  const canCorrect = !outOfScope && correctableFields(entry, wording).length > 0;
+  const canCorrect = !outOfScope && !isOvertaken(entry) && correctableFields(entry, wording).length > 0;
+  const remedy = remedyFor(lot, held);
+  const place = placeOf(entry);
+  const ofMeter = entry.type === 'device' && held.some(({ type }) => type === 'reading');
   const details = detailsOf(entry, wording);
   const meterLine = (listed: Entry): string[] =>
     listed.type === 'reading' ? [formatReading(listed.record, wording), moment(listed.record.takenAt, now)] : [];
@@ -45,6 +50,12 @@ export function RefusedCard({ lot, onCorrect }: { lot: Lot; onCorrect: (entry: E
     label,
     spokenLabel: t('offline.notSaved.action', { action: label, entry: summary || kind }),
   });
+
+  async function mend({ name, apply }: Remedy): Promise<void> {
+    const title = t(`offline.remedies.${name}.label`);
+    if (await confirm({ title, message: t(`offline.remedies.${name}.message`), confirmLabel: t('common.save') }))
+      await attempt(apply, t('offline.notSaved.queued'));
+  }
 
   async function discard(): Promise<void> {
     const agreed = await confirm({
@@ -77,9 +88,9 @@ export function RefusedCard({ lot, onCorrect }: { lot: Lot; onCorrect: (entry: E
       </View>
       {entry.refusal && (
         <Banner tone="danger" message={describeProblem(entry.refusal, t)}>
-          {outOfScope && (
+          {(outOfScope || ofMeter) && (
             <Text size="caption" color="high">
-              {t('offline.notSaved.askAdmin')}
+              {t(outOfScope ? 'offline.notSaved.askAdmin' : 'offline.notSaved.syncAgain')}
             </Text>
           )}
         </Banner>
@@ -99,10 +110,27 @@ export function RefusedCard({ lot, onCorrect }: { lot: Lot; onCorrect: (entry: E
         {canCorrect && (
           <Button compact className="grow" {...named(t('offline.notSaved.correct'))} onPress={() => onCorrect(entry)} />
         )}
+        {remedy && (
+          <Button
+            compact
+            className="grow"
+            {...named(t(`offline.remedies.${remedy.name}.label`))}
+            onPress={() => mend(remedy)}
+          />
+        )}
+        {place && (
+          <Button
+            compact
+            className="grow"
+            variant={canCorrect || remedy ? 'soft' : 'primary'}
+            {...named(t('offline.notSaved.seeCurrent'))}
+            onPress={() => router.navigate(place as Href)}
+          />
+        )}
         <Button
           compact
           className="grow"
-          variant={canCorrect ? 'soft' : 'primary'}
+          variant={canCorrect || remedy || place ? 'soft' : 'primary'}
           {...named(t('common.retry'))}
           onPress={() => attempt(() => retryEntries(lot), t('offline.notSaved.queued'))}
         />

@@ -1,4 +1,5 @@
 import { titleOf } from '../../core/alerts/wording';
+import { groupBy } from '../../core/groupBy';
 import type { Wording } from '../../core/languages/wording';
 import { formatReading } from '../../core/vitals/wording';
 import type { Entry } from '../../lib/outbox/entry';
@@ -75,11 +76,7 @@ export const detailsOf = (entry: Entry, wording: Wording): string[] =>
 export type Lot = [Entry, ...Entry[]];
 
 /** The readings of one meter sync that were refused for one reason are handled as one. */
-export function inLots(refused: Entry[]): Lot[] {
-  const lots = new Map<string, Lot>();
-  for (const entry of refused) {
-    const key = entry.body.seqKey ? `${entry.lot} ${entry.refusal?.code}` : entry.place;
-    if (!lots.get(key)?.push(entry)) lots.set(key, [entry]);
-  }
-  return [...lots.values()];
-}
+export const inLots = (refused: Entry[]): Lot[] =>
+  [
+    ...groupBy(refused, ({ body, lot, refusal, place }) => (body.seqKey ? `${lot} ${refusal?.code}` : place)).values(),
+  ] as Lot[];

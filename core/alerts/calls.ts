@@ -80,9 +80,9 @@ export const alertCalls = {
     method: 'PUT',
     path: '/me/shift',
     summary:
-      "Start or end the caller's shift. With `unlessElsewhere`, it goes on while another of their devices is in use",
+      "Start or end the caller's shift. With `signedOutAt`, it goes on if it began later or another of their devices is in use",
     access: 'staff',
-    body: z.object({ on: z.boolean(), unlessElsewhere: z.boolean().optional() }),
+    body: z.object({ on: z.boolean(), signedOutAt: field.instant.optional() }),
     answer: answers<Staff>(),
   }),
   listPresence: defineCall({

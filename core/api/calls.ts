@@ -8,6 +8,7 @@ import { insightCalls } from '../insights/calls';
 import { medicineCalls } from '../medicines/calls';
 import { patientCalls } from '../patients/calls';
 import { vitalCalls } from '../vitals/calls';
+import { entryCalls } from './entryCalls';
 
 /** The whole API. Outbox entries store these names, so renaming one needs an outbox migration. */
 export const calls = {
@@ -21,6 +22,7 @@ export const calls = {
   ...eventCalls,
   ...deviceCalls,
   ...insightCalls,
+  ...entryCalls,
 };
 
 export type Calls = typeof calls;

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { request } from '../api';
 import { remember } from '../cache';
-import { beforeSignOut, onSignIn } from '../session';
+import { onSignIn } from '../session';
 import { succeeds } from './background';
 
 export async function setShift(on: boolean): Promise<void> {
@@ -17,6 +17,3 @@ onSignIn(async () => {
   await succeeds(setShift(true));
   useShiftIsStarting.setState(false, true);
 });
-
-// Someone who can no longer be reached must not count as covering their patients.
-beforeSignOut(() => succeeds(request('setShift', { body: { on: false, unlessElsewhere: true } })));

@@ -151,6 +151,11 @@ export class Cache {
     }
   }
 
+  /** For when the app leaves the screen. Hundreds of charts would hold that up, so they keep to their own pace. */
+  storeLists(): Promise<void> {
+    return this.store([...this.unstored].filter((slice) => slice.startsWith('list/')));
+  }
+
   storeAffectedBy(updates: Update[]): Promise<void> {
     return this.store(bySlice(updates, this.parts.now()).keys());
   }

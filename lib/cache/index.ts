@@ -79,6 +79,8 @@ export const recordNow = <Type extends RecordType>(type: Type, id: string): Row<
 
 export const chartNow = (patientId: string): Chart => workspaceNow().views.chart(patientId);
 
+export const readingHistoryNow = (patientId: string): Reading[] => workspaceNow().views.history(patientId);
+
 /** Lasts until this person signs out. */
 export const onCacheChange = (listener: () => void): (() => void) => workspaceNow().subscribe(listener);
 

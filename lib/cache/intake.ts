@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Emitter } from 'mitt';
+import { MAX_ENTRIES } from '../../core/api/entryCalls';
 import type { RealtimeMessage } from '../../core/api/records';
 import type { Reading } from '../../core/vitals/schema';
 import type { Receipt } from '../outbox/delivery';
@@ -21,14 +22,17 @@ export interface IntakeParts {
 export class Intake {
   private readings: Reading[] = [];
   private readingsTimer?: ReturnType<typeof setTimeout>;
-  /** What the socket has said about the record of the entry that is being sent. */
+  /** What the socket has said about the records of the entries that are being sent. */
   private heardOfSending: AnyRecord[] = [];
+  /** Among many answers, an early one may be older than what the cache had meanwhile. */
+  private tookManyAnswers = false;
 
   constructor(private readonly parts: IntakeParts) {}
 
   hear(message: Extract<RealtimeMessage, { data: unknown }>): void {
     const { outbox, events } = this.parts;
-    if (message.data.id === outbox.state.getState().waiting[0]?.record.id) this.heardOfSending.push(message.data);
+    const sending = outbox.state.getState().waiting.slice(0, MAX_ENTRIES);
+    if (sending.some(({ record }) => record.id === message.data.id)) this.heardOfSending.push(message.data);
     if (message.type !== 'reading') {
       this.receive([{ type: message.type === 'fall' ? 'alert' : message.type, record: message.data }]);
       events.emit(message.type, message.data);
@@ -40,15 +44,17 @@ export class Intake {
 
   /** Runs before the entries leave the outbox, so that their records are never off the screen. */
   async accept(receipts: Receipt[]): Promise<void> {
-    const { cache, outbox } = this.parts;
+    const { cache, outbox, refresher } = this.parts;
     this.takeInReadings();
     const heard = this.heardOfSending.splice(0);
     const uncertain = new Set<Slice>();
-    const updates = receipts.flatMap(({ entry, record, repeated }): Update[] => {
-      if (entry.type === 'patient' && !entry.change) {
-        cache.begin(`chart/${entry.record.id}`);
-        cache.begin(`history/${entry.record.id}`);
-      }
+    for (const { entry } of receipts) {
+      if (entry.type !== 'patient' || entry.change) continue;
+      cache.begin(`chart/${entry.record.id}`);
+      cache.begin(`history/${entry.record.id}`);
+    }
+    const latest = new Map(receipts.map((receipt) => [receipt.record?.id ?? receipt.entry.record.id, receipt]));
+    const updates = [...latest.values()].flatMap(({ entry, record, repeated }): Update[] => {
       // The meter's record may be stored under another id, even as another patient's.
       if (repeated && entry.type === 'reading' && entry.record.seqKey) {
         uncertain.add(`chart/${entry.record.patientId}`);
@@ -62,10 +68,12 @@ export class Intake {
     });
     this.receive(updates);
     await Promise.all([...uncertain].map((slice) => cache.fetch(slice)));
+    if (receipts[1]?.record) this.tookManyAnswers = true;
+    if (outbox.state.getState().waiting.length > receipts.length) return;
     // Once the queue is empty, only the cache can show these records after a restart without a network.
-    if (outbox.state.getState().waiting.length === receipts.length) {
-      await cache.storeAffectedBy(receipts.map(({ entry }) => entry));
-    }
+    await cache.storeAffectedBy(receipts.map(({ entry }) => entry));
+    if (this.tookManyAnswers) void refresher.refresh();
+    this.tookManyAnswers = false;
   }
 
   stop(): void {

@@ -6,7 +6,6 @@ import type { Body, Entry, WriteName } from './entry';
 import { OUTBOX_PREFIX, type OutboxState } from './outbox';
 import type { Write, Written } from './writer';
 
-export { outboxEvents } from '../session/events';
 export type { Entry, WriteName } from './entry';
 
 const REDRAW_INTERVAL = 100;
@@ -21,7 +20,8 @@ export const save = async <Name extends WriteName>(name: Name, write: Write<Name
 
 export const retryEntries = (entries: Entry[]): Promise<void> => workspaceNow().writer.retry(entries);
 
-export const correctEntry = (entry: Entry, body: Body): Promise<void> => workspaceNow().writer.correct(entry, body);
+export const correctEntries = (entries: Entry[], corrected: (entry: Entry) => Body): Promise<void> =>
+  workspaceNow().writer.correct(entries, corrected);
 
 export const discardEntries = (entries: Entry[]): Promise<void> => workspaceNow().writer.discard(entries);
 

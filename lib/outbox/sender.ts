@@ -1,4 +1,3 @@
-import type { Emitter } from 'mitt';
 import { MAX_BATCH } from '../../core/api/fields';
 import { Refusal } from '../../core/api/refusal';
 import { SECOND } from '../../core/time/instants';
@@ -7,7 +6,6 @@ import type { AnyRequest, Request } from '../api/client';
 import type { ServerClock } from '../api/serverClock';
 import type { Tabs } from '../storage/tabs';
 import { deliver, nextParcel, type Parcel, type Receipt } from './delivery';
-import type { Entry } from './entry';
 import type { Outbox } from './outbox';
 import { retimed } from './retime';
 
@@ -15,15 +13,12 @@ const MOST_SERVER_ERRORS = 5;
 const OVERDUE_AFTER = 2 * SECOND;
 const PASSING_STATUSES = [401, 408, 429];
 
-export type OutboxEvents = Record<'saved' | 'sent' | 'refused', Entry[]>;
-
 export interface SenderParts {
   outbox: Outbox;
   request: Request;
   clock: ServerClock;
   tabs: Tabs;
   report: (error: unknown) => void;
-  events?: Emitter<OutboxEvents>;
   /** Runs before accepted entries leave the outbox. */
   onAccepted?: (receipts: Receipt[]) => Promise<void>;
   onEmpty?: () => void;
@@ -106,8 +101,14 @@ export class Sender {
 
     const parcel = nextParcel(queued, this.parcelSize);
     if (!parcel) return;
-    const receipts = await deliver(parcel, request as AnyRequest, signal).catch((error: unknown) =>
-      this.receiptsAfter(error, parcel),
+    const receipts = await deliver(parcel, request as AnyRequest, signal).then(
+      (answered) => {
+        // The entry that the server stopped at goes alone, to learn why.
+        if (answered.length < parcel.length) this.parcelSize = 1;
+        else if (this.parcelSize === 1) this.parcelSize = MAX_BATCH;
+        return answered;
+      },
+      (error: unknown) => this.receiptsAfter(error, parcel),
     );
     await this.file(receipts);
   }
@@ -131,18 +132,13 @@ export class Sender {
   }
 
   private async file(receipts: Receipt[]): Promise<void> {
-    const { outbox, events, onAccepted } = this.parts;
-    const refused = receipts.flatMap(({ entry, refusal }) => (refusal ? [{ ...entry, refusal }] : []));
+    const { outbox, onAccepted } = this.parts;
     const accepted = receipts.filter(({ refusal }) => !refusal);
     if (accepted.length > 0) {
-      const entries = accepted.map(({ entry }) => entry);
       await onAccepted?.(accepted);
+      const entries = accepted.map(({ entry }) => entry);
       await outbox.remove(entries, { sent: true });
-      events?.emit('sent', entries);
     }
-    if (refused.length > 0) {
-      await outbox.put(refused);
-      events?.emit('refused', refused);
-    }
+    await outbox.put(receipts.flatMap(({ entry, refusal }) => (refusal ? [{ ...entry, refusal }] : [])));
   }
 }

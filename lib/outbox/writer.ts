@@ -1,4 +1,3 @@
-import type { Emitter } from 'mitt';
 import pLimit from 'p-limit';
 import type { Facility } from '../../core/accounts/schema';
 import type { AnswerOf, BodyInputOf, Origin } from '../../core/api/call';
@@ -10,7 +9,6 @@ import type { ServerClock } from '../api/serverClock';
 import { patientIdsOf } from '../cache/slices';
 import { dependentsOf, draft, type Body, type Draft, type Entry, type WriteName } from './entry';
 import type { Outbox } from './outbox';
-import type { OutboxEvents } from './sender';
 
 export type Written<Name extends WriteName> = AnswerOf<Calls[Name]>;
 
@@ -27,7 +25,7 @@ export interface WriterParts {
   outbox: Outbox;
   clock: ServerClock;
   newId: () => string;
-  events: Emitter<OutboxEvents>;
+  onSaved?: () => void;
   facility: () => Facility;
   find: <Type extends RecordType>(type: Type, id: string) => Records[Type] | undefined;
 }
@@ -40,7 +38,7 @@ export class Writer {
   constructor(private readonly parts: WriterParts) {}
 
   saveAll<Name extends WriteName>(name: Name, writes: Write<Name>[]): Promise<Written<Name>[]> {
-    const { outbox, clock, newId, events } = this.parts;
+    const { outbox, clock, newId, onSaved } = this.parts;
     return this.inTurn(async () => {
       const origin = this.origin(clock.now());
       const common = { lot: newId(), enteredAt: origin.at, clockOffset: clock.offset, refusal: null };
@@ -51,7 +49,7 @@ export class Writer {
         return { ...drafted, ...common, id, place: outbox.nextPlace(id), patients: this.patientsIn(drafted) } as Entry;
       });
       await outbox.put(entries);
-      if (entries.length > 0) events.emit('saved', entries);
+      onSaved?.();
       return entries.map(({ record }) => record as Written<Name>);
     });
   }
@@ -61,14 +59,15 @@ export class Writer {
     return this.parts.outbox.put(entries.map((entry) => ({ ...entry, refusal: null })));
   }
 
-  /** Like `retry`, with another body, which passes through the same rules as a new entry. */
-  async correct(entry: Entry, body: Body): Promise<void> {
-    const { outbox, newId, events } = this.parts;
-    const subject = (type: RecordType) => this.linked(type, entry.record.id, entry.record);
-    const drafted = draft(entry.call, body, subject, this.origin(entry.enteredAt));
-    const corrected = { ...entry, ...drafted, id: newId(), refusal: null } as Entry;
-    await outbox.put([corrected]);
-    events.emit('saved', [corrected]);
+  /** Like `retry`, with other bodies, which pass through the same rules as new entries. */
+  async correct(entries: Entry[], corrected: (entry: Entry) => Body): Promise<void> {
+    const { outbox, newId } = this.parts;
+    const redrafted = entries.map((entry) => {
+      const subject = (type: RecordType) => this.linked(type, entry.record.id, entry.record);
+      const drafted = draft(entry.call, corrected(entry), subject, this.origin(entry.enteredAt));
+      return { ...entry, ...drafted, id: newId(), refusal: null } as Entry;
+    });
+    await outbox.put(redrafted);
   }
 
   /** Also discards the entries that depend on these. */

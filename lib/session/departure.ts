@@ -1,13 +1,14 @@
 import { Refusal } from '../../core/api/refusal';
+import type { Instant } from '../../core/time/instants';
 import { backoff } from '../api/backoff';
-import { createClient, type Credentials, type Request } from '../api/client';
+import { createClient, NO_ANSWER, type Credentials, type Request } from '../api/client';
 import { Outbox } from '../outbox/outbox';
 import { Sender } from '../outbox/sender';
 import type { Platform } from './workspace';
 
-/** Someone who has signed out: their entries go on under their own token, and then the token is ended. */
+/** Someone who has signed out: their shift ends, their entries go on under their own token, and then the token is ended. */
 export class Departure {
-  private readonly request: Request;
+  private readonly client: Request;
   private sender?: Sender;
   private drained = false;
   private over = false;
@@ -17,9 +18,11 @@ export class Departure {
   constructor(
     private readonly platform: Platform,
     credentials: Credentials,
+    /** When they signed out, for as long as the server may still count them as on shift. */
+    private shiftEnd: Instant | undefined,
     private readonly onOver: () => void,
   ) {
-    this.request = createClient(credentials, platform.clock, () => this.finish());
+    this.client = createClient(credentials, platform.clock, () => this.finish());
   }
 
   async sendEntriesOf(owner: string): Promise<void> {
@@ -55,6 +58,20 @@ export class Departure {
     this.sender?.stop();
     clearTimeout(this.retryTimer);
   }
+
+  /** The shift ends first, so that the alerts which these very entries raise go to someone who can be reached. */
+  private request: Request = async (name, args) => {
+    if (this.shiftEnd) {
+      try {
+        await this.client('setShift', { body: { on: false, signedOutAt: this.shiftEnd }, signal: args?.signal });
+        this.shiftEnd = undefined;
+      } catch (error) {
+        // Any other refusal is not the entry's, and the next request tries again.
+        if (!(error instanceof Refusal) || error.status === NO_ANSWER) throw error;
+      }
+    }
+    return this.client(name, args);
+  };
 
   private finish(): void {
     if (this.over) return;

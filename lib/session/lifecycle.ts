@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 import type { Me, SignedIn } from '../../core/accounts/schema';
-import { SECOND } from '../../core/time/instants';
 import { restoreServerAddress, serverAddress } from '../api/address';
 import { createClient } from '../api/client';
 import { clearCaches } from '../cache/shelf';
@@ -8,10 +7,9 @@ import { Departure } from './departure';
 import { ownerOf, PASS_PREFIX, removePass, storedPasses, storePass, type Pass } from './passes';
 import { platform } from './platform';
 import { sessionStore } from './store';
-import { keepClock, watchDevice } from './watchDevice';
+import { keepClock } from './storedClock';
+import { watchDevice } from './watchDevice';
 import { Workspace } from './workspace';
-
-const FAREWELL_TIME = 3 * SECOND;
 
 type Task = () => unknown;
 
@@ -30,7 +28,7 @@ function register(list: Set<Task>, task: Task): () => void {
 /** Runs when a member of staff signs in or founds a facility, and not when the app merely starts. */
 export const onSignIn = (task: Task): (() => void) => register(tasks.signIn, task);
 
-/** Runs while the token still works. Signing out waits for it for a few seconds at most. */
+/** For what must not reach the next person. It also runs when the server or another tab has ended the session. */
 export const beforeSignOut = (task: Task): (() => void) => register(tasks.signOut, task);
 
 const runAll = (list: Set<Task>): Promise<unknown> =>
@@ -51,6 +49,7 @@ async function activate(pass: Pass): Promise<void> {
 }
 
 async function deactivate(expiredEmail: string | null = null): Promise<void> {
+  if (active) await runAll(tasks.signOut);
   const closing = active?.workspace;
   active = null;
   sessionStore.setState({ status: 'signedOut', me: null, expiredEmail, request: null });
@@ -60,7 +59,7 @@ async function deactivate(expiredEmail: string | null = null): Promise<void> {
 async function noteMe({ id }: Pass, me: Me): Promise<void> {
   if (active?.pass.id !== id || JSON.stringify(me) === JSON.stringify(active.pass.me)) return;
   // Another tab may just have signed out, which storing the pass again would undo.
-  if (!(await storedPasses(report)).some((stored) => stored.id === id && !stored.leaving)) return;
+  if (!(await storedPasses(report)).some((stored) => stored.id === id && !stored.signedOutAt)) return;
   const joined = !active.pass.me.facility && me.facility;
   active.pass = { ...active.pass, me };
   await storePass(active.pass);
@@ -78,7 +77,7 @@ async function expire(pass: Pass): Promise<void> {
 
 function seeOff(pass: Pass): void {
   const owner = ownerOf(pass);
-  const departure = new Departure(platform, pass, () => {
+  const departure = new Departure(platform, pass, pass.me.staff ? pass.signedOutAt : undefined, () => {
     removePass(pass).then(() => departures.delete(pass.id), report);
   });
   departures.set(pass.id, { owner, departure });
@@ -87,22 +86,15 @@ function seeOff(pass: Pass): void {
 }
 
 async function retire(pass: Pass): Promise<void> {
+  const retired = { ...pass, signedOutAt: platform.clock.now() };
   // On a full disk it is removed instead, since the next start must not sign its holder in.
-  await storePass({ ...pass, leaving: true }).catch(() => removePass(pass));
-  seeOff(pass);
+  await storePass(retired).catch(() => removePass(pass));
+  seeOff(retired);
 }
 
 async function leave(): Promise<void> {
   if (!active) return;
   const { pass } = active;
-  if (pass.me.staff) {
-    await new Promise((resolve) => {
-      const timer = setTimeout(resolve, FAREWELL_TIME);
-      void runAll(tasks.signOut)
-        .then(resolve)
-        .finally(() => clearTimeout(timer));
-    });
-  }
   await deactivate();
   await clearCaches(platform.vault).catch(report);
   await retire(pass);
@@ -111,13 +103,13 @@ async function leave(): Promise<void> {
 /** Follows the disk: at the start, and when another tab has signed in or out. */
 async function followStoredPasses(): Promise<void> {
   const passes = await storedPasses(report);
-  const current = passes.find(({ leaving }) => !leaving);
+  const current = passes.find(({ signedOutAt }) => !signedOutAt);
   const unchanged = active && current?.id === active.pass.id && ownerOf(current) === ownerOf(active.pass);
   if (!unchanged) {
     if (active || !current) await deactivate(sessionStore.getState().expiredEmail);
     await (current ? activate(current) : clearCaches(platform.vault));
   }
-  for (const pass of passes) if (pass.leaving && !departures.has(pass.id)) seeOff(pass);
+  for (const pass of passes) if (pass.signedOutAt && !departures.has(pass.id)) seeOff(pass);
 }
 
 /** Restores the last session from disk, with or without a network. */
@@ -141,8 +133,8 @@ export function signIn({ token, ...me }: SignedIn): Promise<void> {
   return inTurn(async () => {
     await leave();
     // Another tab's sign-in, or one that could not be read at the start, must not come back in place of this one.
-    for (const other of await storedPasses(report)) if (!other.leaving) await retire(other);
-    const pass = { id: platform.newId(), address: serverAddress(), token, me, leaving: false };
+    for (const other of await storedPasses(report)) if (!other.signedOutAt) await retire(other);
+    const pass = { id: platform.newId(), address: serverAddress(), token, me };
     await storePass(pass);
     await activate(pass);
     if (me.staff) void runAll(tasks.signIn);

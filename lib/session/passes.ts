@@ -1,16 +1,17 @@
 import type { Me } from '../../core/accounts/schema';
+import type { Instant } from '../../core/time/instants';
 import type { Credentials } from '../api/client';
 import { vault } from '../storage';
 import { secrets } from '../storage/secrets';
 
 export const PASS_PREFIX = 'pass/1/';
 
-/** One sign-in on this device. After a sign-out it stays, as `leaving`, until that person's entries are sent. */
+/** One sign-in on this device. After a sign-out it stays until that person's entries are sent. */
 export interface Pass extends Credentials {
   id: string;
   token: string;
   me: Me;
-  leaving: boolean;
+  signedOutAt?: Instant;
 }
 
 const tokenKey = (id: string): string => `token-${id}`;

@@ -3,7 +3,8 @@ import { clock } from '../clock';
 import { reportFault } from '../crashReports';
 import { vault } from '../storage';
 import { tabs } from '../storage/tabs';
-import { outboxEvents, realtimeEvents } from './events';
+import { realtimeEvents } from './events';
+import { storeClock } from './storedClock';
 import type { Platform } from './workspace';
 
 export const platform: Platform = {
@@ -11,7 +12,7 @@ export const platform: Platform = {
   tabs,
   clock,
   newId,
-  outboxEvents,
+  onSaved: storeClock,
   realtimeEvents,
   openSocket: (url) => new WebSocket(url),
   report: reportFault,

@@ -14,7 +14,7 @@ import { fetchSlice, STAFF_LISTS, STATION_LISTS } from '../cache/sources';
 import { throttled } from '../cache/throttled';
 import { Views } from '../cache/views';
 import { Outbox } from '../outbox/outbox';
-import { Sender, type OutboxEvents } from '../outbox/sender';
+import { Sender } from '../outbox/sender';
 import { Writer } from '../outbox/writer';
 import { Link, type RealtimeEvents, type Socket } from '../realtime/link';
 import type { Tabs } from '../storage/tabs';
@@ -30,7 +30,7 @@ export interface Platform {
   newId: () => string;
   openSocket: (url: string) => Socket;
   report: (error: unknown) => void;
-  outboxEvents: Emitter<OutboxEvents>;
+  onSaved?: () => void;
   realtimeEvents: Emitter<RealtimeEvents>;
   retryDelay?: (failures: number) => number;
 }
@@ -65,7 +65,7 @@ export class Workspace {
     private readonly platform: Platform,
     private readonly identity: Identity,
   ) {
-    const { vault, clock, report, outboxEvents: events, realtimeEvents } = platform;
+    const { vault, clock, report, realtimeEvents } = platform;
     const { staff, facility, request, onMe } = identity;
     const { now } = clock;
     const owner = (this.owner = staff?.id ?? facility.id);
@@ -75,13 +75,12 @@ export class Workspace {
     const cache = (this.cache = new Cache({ shelf, fetch, now, report }));
     const outbox = (this.outbox = new Outbox({ owner, vault, makeRoom: () => shelf.shrink() }));
     this.views = new Views(cache, () => outbox.state.getState().waiting, now);
-    this.writer = new Writer({ ...platform, owner, outbox, events, facility: () => this.facility, find: this.find });
+    this.writer = new Writer({ ...platform, owner, outbox, facility: () => this.facility, find: this.find });
     this.link = new Link({ ...platform, ...identity, onMessage: (message) => this.hear(message) });
     this.sender = new Sender({
       ...platform,
       outbox,
       request,
-      events,
       onAccepted: (receipts) => this.intake.accept(receipts),
       onEmpty: () => this.refresher.repeatOnDemandReads(),
     });

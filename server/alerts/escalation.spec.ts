@@ -117,8 +117,13 @@ describe('shifts', () => {
   it('outlast a sign-out only while another device is in use', async () => {
     const { assigned } = await staffedHome(server);
     const second = await server.signIn(assigned.email);
-    expect((await endShift(second, { unlessElsewhere: true })).shiftEndsAt).not.toBeNull();
+    expect((await endShift(second, { signedOutAt: server.now() })).shiftEndsAt).not.toBeNull();
     await server.moveClock(3 * MINUTE);
-    expect((await endShift(second, { unlessElsewhere: true })).shiftEndsAt).toBeNull();
+    expect((await endShift(second, { signedOutAt: server.now() })).shiftEndsAt).toBeNull();
+  });
+
+  it('are not ended by a sign-out that was made before they began', async () => {
+    const { assigned } = await staffedHome(server);
+    expect((await endShift(assigned, { signedOutAt: server.now(-HOUR) })).shiftEndsAt).not.toBeNull();
   });
 });

@@ -24,11 +24,14 @@ async function isInUseElsewhere(db: Database, { holder, hash }: Token, now: Inst
 }
 
 export const shiftRoutes: Route[] = [
-  onWrite(calls.setShift, async ({ actor, body: { on, unlessElsewhere }, write, db, now }) => {
+  onWrite(calls.setShift, async ({ actor, body: { on, signedOutAt }, write, db, now }) => {
     await write.lockFacility(actor.facility.id);
     const staff = (await findRecord(db, 'staff', actor.staff.id)) as Staff;
     if (!staff.active) throw new Refusal('signed_out', { status: 401 });
-    if (!on && unlessElsewhere && (await isInUseElsewhere(db, actor.token, now))) return staff;
+    if (!on && signedOutAt) {
+      const beganSince = staff.shiftEndsAt !== null && before(staff.shiftEndsAt, SHIFT_LENGTH) > signedOutAt;
+      if (beganSince || (await isInUseElsewhere(db, actor.token, now))) return staff;
+    }
     return write.update('staff', staff, { shiftEndsAt: on ? after(now, SHIFT_LENGTH) : null });
   }),
 

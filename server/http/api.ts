@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { ENTERED_AT_HEADER, SERVER_TIME_HEADER } from '../../core/api/call';
 import * as field from '../../core/api/fields';
@@ -13,12 +13,9 @@ import type { Services } from '../services';
 import { answerError } from './errors';
 import { createRateLimits } from './rateLimits';
 import { readerOf } from './reader';
-import type { Admitted } from './route';
+import { bearerOf, type Admitted } from './route';
 
 const headers = z.object({ 'idempotency-key': field.id.optional(), [ENTERED_AT_HEADER]: field.instant.optional() });
-
-const bearerOf = (request: FastifyRequest): string | undefined =>
-  /^bearer +(\S+)/i.exec(request.headers.authorization ?? '')?.[1];
 
 /** Every route is registered here, from `ROUTES`, behind `admit`. */
 export async function serveApi(

@@ -22,6 +22,9 @@ export interface Admitted extends Reader {
   request: FastifyRequest;
 }
 
+export const bearerOf = (request: FastifyRequest): string | undefined =>
+  /^bearer +(\S+)/i.exec(request.headers.authorization ?? '')?.[1];
+
 export interface Route {
   call: Call;
   handle: (request: Admitted, services: Services) => Promise<unknown>;

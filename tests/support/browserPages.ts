@@ -18,7 +18,7 @@ export interface PageOptions extends BrowserContextOptions {
 
 /** What a sign-in leaves in the browser's storage. */
 async function storedSignIn(address: string, client: TestClient) {
-  const pass = { id: newId(), address, me: await client.call('me'), leaving: false };
+  const pass = { id: newId(), address, me: await client.call('me') };
   return [
     { name: `pass/1/${pass.id}`, value: await new Vault(null as never, cipher).pack(pass) },
     { name: `token-${pass.id}`, value: client.token! },

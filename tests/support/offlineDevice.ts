@@ -52,7 +52,6 @@ export function testPlatform({ disk = new MemoryDisk(), clock = new ServerClock(
     newId: randomUUID,
     openSocket: (url) => new WebSocket(url) as any,
     report: (error) => faults.push(error),
-    outboxEvents: mitt(),
     realtimeEvents: mitt(),
     retryDelay: () => 2,
   };

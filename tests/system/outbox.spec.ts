@@ -115,6 +115,38 @@ describe('batches', () => {
     expect(writesSeen().map(({ body }) => body.items?.length ?? 1)).toEqual([1, 1000]);
   });
 
+  it('sends mixed entries a hundred at a time, and gets the error of the one that the server stops at', async () => {
+    network.cut();
+    const invitation = { id: newId(), email: admin.email, name: 'Test Colleague', role: 'caretaker' };
+    for (let index = 1; index <= 70; index++) {
+      await device.save('editPatient', { id: patient.id, body: { room: `${index}` } });
+      await saveReading(100 + index);
+      if (index !== 10) continue;
+      await device.save('inviteStaff', { body: invitation });
+      await device.save('assignCaretakers', { id: patient.id, body: { staffIds: [invitation.id] } });
+    }
+    await reconnect();
+    expect(writesSeen().map(({ body }) => body.items?.length ?? 1)).toEqual([100, 1, 100, 20]);
+    expect(device.queue()).toMatchObject({ refused: [{ refusal: { code: 'email_taken' } }], held: [{}] });
+    expect(await storedValues()).toHaveLength(70);
+    expect(await admin.call('getPatient', { id: patient.id })).toMatchObject({ room: '70' });
+    expect(device.views.record('patient', patient.id)?.room).toBe('70');
+  });
+
+  it('gives an entry among others no right that it lacks alone', async () => {
+    const caretaker = await admin.addCaretaker([patient]);
+    const other = await admin.addPatient();
+    const answersTo = async (call: string, id: string, body: object) => {
+      const items = [{ call, id, body, idempotencyKey: newId(), enteredAt: server.now() }];
+      return (await caretaker.call('sendEntries', { body: { items } })).items.length;
+    };
+    expect(await answersTo('editPatient', patient.id, { room: '5' })).toBe(1);
+    expect(await answersTo('editPatient', other.id, { room: '5' })).toBe(0);
+    expect(await answersTo('editPatient', patient.id, { room: 5 })).toBe(0);
+    expect(await answersTo('assignCaretakers', patient.id, { staffIds: [] })).toBe(0);
+    expect(await answersTo('signOut', patient.id, {})).toBe(0);
+  });
+
   it('stays within the size of a request', async () => {
     const note = 'é'.repeat(2000);
     const lot = Array.from({ length: 300 }, () => ({ body: admin.reading(patient, 120, { note }) as any }));
@@ -146,7 +178,7 @@ describe('refusals', () => {
     const added = await device.save('addPatient', { body: newPatient() });
     await saveReading(140, {}, added);
     await saveReading(150);
-    network.fate = ({ body }) => (body.room === '7' ? 422 : 'pass');
+    network.fate = ({ body }) => (JSON.stringify(body).includes('"room":"7"') ? 422 : 'pass');
     await reconnect();
     return added;
   }
@@ -158,7 +190,7 @@ describe('refusals', () => {
     const { refused, held } = device.queue();
     expect(held).toMatchObject([{ body: { value1: 140 }, patients: [{ name: 'New Patient' }] }]);
     expect(device.views.record('patient', added.id)).toBeUndefined();
-    await device.writer.correct(refused[0], { ...refused[0].body, room: '9' });
+    await device.writer.correct(refused, ({ body }) => ({ ...body, room: '9' }));
     await drained();
     expect(await storedValues(added)).toEqual([140]);
   });
@@ -170,7 +202,7 @@ describe('refusals', () => {
   });
 
   it("does not let a refused edit stop that patient's readings", async () => {
-    network.fate = ({ method }) => (method === 'PATCH' ? 403 : 'pass');
+    network.fate = ({ body }) => (JSON.stringify(body).includes('"room":"99"') ? 403 : 'pass');
     await device.save('editPatient', { id: patient.id, body: { room: '99' } });
     await saveReading(150);
     await drained();
@@ -207,16 +239,17 @@ describe('a wrong clock', () => {
 });
 
 describe('after a sign-out', () => {
-  it("sends the entries under their author's token, and then ends it", async () => {
+  it("ends the shift, sends the entries under their author's token, and then ends that", async () => {
     const caretaker = await admin.addCaretaker([patient]);
+    await caretaker.call('setShift', { body: { on: true } });
     await open(caretaker);
     network.cut();
-    await saveReading(150);
+    await saveReading(250);
     await device.close();
 
     let over = false;
     const credentials = { address: network.url, token: caretaker.token! };
-    const departure = new Departure(testPlatform({ disk }), credentials, () => (over = true));
+    const departure = new Departure(testPlatform({ disk }), credentials, server.now(), () => (over = true));
     onTestFinished(() => departure.stop());
     await departure.sendEntriesOf(caretaker.staff.id);
     await open(admin);
@@ -225,7 +258,8 @@ describe('after a sign-out', () => {
 
     network.up = true;
     await eventually(() => over);
-    expect(await admin.readings(patient)).toMatchObject([{ value1: 150, enteredBy: caretaker.staff.id }]);
+    expect(await admin.readings(patient)).toMatchObject([{ value1: 250, enteredBy: caretaker.staff.id }]);
+    expect((await admin.alerts())[0].recipientIds).toContain(admin.staff.id);
     expect((await caretaker.send('me')).status).toBe(401);
   });
 });

@@ -37,7 +37,7 @@ it(`loses, doubles and reorders none of ${ENTRIES} entries through faults`, { ti
     writes += 1;
     if (writes % 90 === 0) {
       meet('server killed');
-      serverBack = sleep(wire() * 8).then(async () => {
+      serverBack = sleep(wire() * 16).then(async () => {
         await server.stop('SIGKILL');
         server = await spawnServer({ DATA_DIR: storage.dataDir });
       });
@@ -125,7 +125,7 @@ it(`loses, doubles and reorders none of ${ENTRIES} entries through faults`, { ti
 
   while (saved.length < ENTRIES) {
     const [name, entries, traces] = nextWrite();
-    const backlog = work() < 0.05 ? 0 : 30;
+    const backlog = pick([0, 3, 30, 30]);
     await revive();
     try {
       const records = await app.device.writer.saveAll(name as any, entries);

@@ -41,6 +41,8 @@ export const offline = {
     held_one: '{{count}} later entry waits with it:',
     held_other: '{{count}} later entries wait with it:',
     askAdmin: 'Ask an admin for access, then try again.',
+    syncAgain: 'The meter keeps its readings. Check whose it is under Devices, then sync it again.',
+    seeCurrent: 'See how it stands',
     correct: 'Correct',
     correctTitle: 'Correct the entry',
     queued: 'Queued to send again',
@@ -51,6 +53,18 @@ export const offline = {
     discardMessage: 'What is discarded never reaches the record, and cannot be brought back.',
     discardHeld: 'The later entries that wait with it are discarded too.',
     action: '{{action}}: {{entry}}',
+  },
+  remedies: {
+    keepDoses: {
+      label: 'Keep the doses',
+      message:
+        'Your order is saved as stopped, with the doses that you marked under it. Your colleague’s change stands, so check the current order before the next dose.',
+    },
+    saveAsTyped: {
+      label: 'Save as typed readings',
+      message:
+        'Do this only if the readings are this patient’s. They are saved under your name without the meter, and those already in the chart are left out.',
+    },
   },
   created: {
     facility: 'New facility',

@@ -45,6 +45,8 @@ export const offline: typeof english = {
     held_one: '{{count}} registro posterior espera con él:',
     held_other: '{{count}} registros posteriores esperan con él:',
     askAdmin: 'Pida acceso a un administrador y vuelva a intentarlo.',
+    syncAgain: 'El medidor conserva sus lecturas. Compruebe en Dispositivos de quién es y vuelva a sincronizarlo.',
+    seeCurrent: 'Ver el estado actual',
     correct: 'Corregir',
     correctTitle: 'Corregir el registro',
     queued: 'En cola para enviarse de nuevo',
@@ -55,6 +57,18 @@ export const offline: typeof english = {
     discardMessage: 'Lo descartado nunca llega al historial y no se puede recuperar.',
     discardHeld: 'Los registros posteriores que esperan con él también se descartan.',
     action: '{{action}}: {{entry}}',
+  },
+  remedies: {
+    keepDoses: {
+      label: 'Conservar las dosis',
+      message:
+        'Su orden se guarda como suspendida, con las dosis que usted marcó en ella. El cambio de su colega se mantiene, así que revise la orden actual antes de la próxima dosis.',
+    },
+    saveAsTyped: {
+      label: 'Guardar como lecturas manuales',
+      message:
+        'Hágalo solo si las lecturas son de este paciente. Se guardan a su nombre sin el medidor, y se omiten las que ya están en el historial.',
+    },
   },
   created: {
     facility: 'Centro nuevo',
