@@ -25,11 +25,14 @@ interface KnownWord {
 }
 
 const vocabulary = lazily(() => {
-  const words = allTerms().flatMap(({ phrase, sounds, term }) =>
-    phrase
-      .split(' ')
-      .map((spelling, at): KnownWord => ({ spelling, sound: sounds[at] ?? '', isGeneric: !term.isBrand })),
-  );
+  const bySpelling = new Map<string, KnownWord>();
+  for (const { phrase, sounds, term } of allTerms()) {
+    phrase.split(' ').forEach((spelling, at) => {
+      if (bySpelling.get(spelling)?.isGeneric) return;
+      bySpelling.set(spelling, { spelling, sound: sounds[at] ?? '', isGeneric: !term.isBrand });
+    });
+  }
+  const words = [...bySpelling.values()];
   const correctable = words.filter(({ sound }) => sound.length >= SHORTEST_CORRECTED);
   return { bySound: groupBy(words, ({ sound }) => sound), byInitial: groupBy(correctable, ({ sound }) => sound[0]) };
 });
@@ -62,8 +65,8 @@ export function correct(word: string): Reading {
   const { bySound, byInitial } = vocabulary();
   const sound = soundOf(word);
   const candidates = byInitial.get(sound[0]) ?? [];
-  const opensAlike = (known: KnownWord): boolean =>
-    known.isGeneric && known.spelling.startsWith(word.slice(0, OPENING));
+  const opening = word.slice(0, OPENING);
+  const opensAlike = (known: KnownWord): boolean => known.isGeneric && known.spelling.startsWith(opening);
   const isSlip = (known: KnownWord): boolean =>
     isWithin(1, word, known.spelling) ||
     (word[0] === known.spelling[0] && consonantsOf(sound) === consonantsOf(known.sound)) ||
@@ -73,7 +76,7 @@ export function correct(word: string): Reading {
   const nearby = candidates.filter((known) => isWithin(2, sound, known.sound));
   const slips = nearby.filter(isSlip);
   const closest = slips.filter((known) => isWithin(1, sound, known.sound));
-  const completions = candidates.filter((known) => opensAlike(known) && known.sound.startsWith(sound));
+  const completions = candidates.filter((known) => known.sound.startsWith(sound) && opensAlike(known));
   const readings = closest.length === 0 && agree(soundsOf(completions)) ? completions : closest;
   if (readings.length === 0) return { sounds: soundsOf(slips), sure: false };
 
