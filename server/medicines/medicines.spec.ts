@@ -76,6 +76,14 @@ describe('an order', () => {
     expect((await admin.send('stopMedication', { id: former.id, body: {} })).status).toBe(409);
   });
 
+  it('is listed after its stop only where a dose was marked', async () => {
+    const medication = await order();
+    await mark(medication, { dueAt: inMay(7, '08:00'), status: 'skipped' });
+    await admin.call('stopMedication', { id: medication.id, body: {} });
+    const query = { from: inMay(7, '00:00'), to: inMay(9, '00:00') };
+    expect(await admin.list('listDoses', { query })).toMatchObject([{ dueAt: inMay(7, '08:00'), status: 'skipped' }]);
+  });
+
   it('cannot replace another patient’s', async () => {
     const other = await admin.create('addMedication', orderBody(await admin.addPatient()));
     expect((await tryOrder({ replacesId: other.id })).body.error.field).toBe('replacesId');

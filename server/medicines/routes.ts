@@ -3,7 +3,8 @@ import * as field from '../../core/api/fields';
 import { Refusal } from '../../core/api/refusal';
 import type { DoseLog } from '../../core/medicines/calls';
 import { listDoses, type Dose } from '../../core/medicines/doses';
-import { after, DAY, elapsed, isWithin } from '../../core/time/instants';
+import { after, before, DAY, elapsed, isWithin, type Period } from '../../core/time/instants';
+import type { Selection } from '../access/gate';
 import { onRequest, type Route } from '../http/route';
 import { markRoutes } from './marks';
 import { orderRoutes } from './orders';
@@ -12,6 +13,7 @@ import { marksBetween, ordersOf } from './queries';
 const MAX_DAYS = 366;
 /** A page holds whole days, as many as give about this many doses. */
 const DOSES_PER_PAGE = 10_000;
+const LONGEST_ZONE_SHIFT = 2 * DAY;
 
 const logOf = ({ order, dueAt, status, mark }: Dose): DoseLog => ({
   id: mark?.id ?? null,
@@ -22,6 +24,34 @@ const logOf = ({ order, dueAt, status, mark }: Dose): DoseLog => ({
   byStaff: mark?.byStaff ?? null,
   at: mark?.at ?? null,
 });
+
+/** Leaves out the orders that ended well before the period, which pile up over the years, unless one has a mark in it. */
+function withDosesIn(
+  facilityId: string,
+  { from, to }: Period,
+): (all: Selection<'medication'>) => Selection<'medication'> {
+  const lastEnded = before(from, LONGEST_ZONE_SHIFT).slice(0, 10);
+  return (all) =>
+    all.where((order) =>
+      order.or([
+        order.and([
+          order('stoppedAt', 'is', null).or('stoppedAt', '>=', from),
+          order('endDate', 'is', null).or('endDate', '>=', lastEnded),
+        ]),
+        order(
+          'id',
+          'in',
+          order
+            .selectFrom('patient')
+            .innerJoin('doseMark', 'doseMark.patientId', 'patient.id')
+            .select('doseMark.medicationId')
+            .where('patient.facilityId', '=', facilityId)
+            .where('doseMark.dueAt', '>=', from)
+            .where('doseMark.dueAt', '<', to),
+        ),
+      ]),
+    );
+}
 
 export const medicineRoutes: Route[] = [
   ...orderRoutes,
@@ -36,7 +66,9 @@ export const medicineRoutes: Route[] = [
     if (!from || (query.after && !isWithin(from, query))) throw new Refusal('invalid', { field: 'after' });
 
     const patients = patientId ? [gate.linked('patient', patientId)] : await gate.list('patient');
-    const orders = patientId ? await ordersOf(db, patientId) : await gate.list('medication');
+    const orders = patientId
+      ? await ordersOf(db, patientId)
+      : await gate.list('medication', withDosesIn(actor.facility.id, { from, to: query.to }));
     const dosesADay = orders.reduce(
       (sum, { times, stoppedAt }) => sum + (stoppedAt && stoppedAt < from ? 0 : times.length),
       1,
