@@ -108,7 +108,7 @@ export const report: typeof english = {
       value: 'Valor',
       diastolic: 'Diastólica',
       unit: 'Unidad',
-      beyondRange: 'Fuera del rango del medidor',
+      beyondRange: 'Fuera del rango del glucómetro',
       context: 'Contexto',
       source: 'Origen',
       timeUncertain: 'Hora incierta',
