@@ -11,7 +11,7 @@ const lineagesOf = ({ ingredients, classes }: Meaning): string[] =>
   distinct([...ingredients, ...classes].flatMap(lineageOf));
 
 /** `classId` is an id in `data/classes.json`. */
-export function isInClass(medicine: Named, classId: string): boolean {
+function isInClass(medicine: Named, classId: string): boolean {
   const { ingredients, classes } = identifyMedicine(medicine);
   return [...ingredients, ...classes].some((id) => lineageOf(id).includes(classId));
 }

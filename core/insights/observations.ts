@@ -10,6 +10,7 @@ import { before, compareInstants, DAY, type Instant } from '../time/instants';
 import { dateIn, type CalendarDate } from '../time/zones';
 import type { Limits } from '../vitals/limits';
 import { counts, type Reading } from '../vitals/schema';
+import { latestOf } from '../vitals/status';
 import { checksOf, isPast, standingOutAbove, type Check } from './checks';
 import type { InsightMark } from './schema';
 
@@ -72,16 +73,11 @@ function readingsIn(
   const recent = before(now, CHART_READING_DAYS * DAY);
   const earliest = { glucose: recent, bp: recent, weight: before(now, CHART_WEIGHT_DAYS * DAY) };
   const kept: Record<Reading['metric'], Reading[]> = { glucose: [], bp: [], weight: [] };
-  let latestGlucose: Reading | null = null;
   for (const reading of chart.reading) {
-    if (!counts(reading)) continue;
-    if (reading.takenAt >= earliest[reading.metric]) kept[reading.metric].push(reading);
-    if (reading.metric === 'glucose' && (!latestGlucose || inTimeOrder(latestGlucose, reading) < 0)) {
-      latestGlucose = reading;
-    }
+    if (reading.takenAt >= earliest[reading.metric] && counts(reading)) kept[reading.metric].push(reading);
   }
   for (const readings of Object.values(kept)) readings.sort(inTimeOrder);
-  return { ...kept, latestGlucose };
+  return { ...kept, latestGlucose: kept.glucose.at(-1) ?? latestOf(chart.reading, 'glucose') };
 }
 
 export function observe({ patient, chart, medications: orders, facility, now }: CareRecord): Observations {

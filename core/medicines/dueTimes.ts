@@ -40,7 +40,7 @@ function dueInstant(date: CalendarDate, time: WallTime, { timeZone, formerZones 
   return dueIn(timeZone);
 }
 
-export const runsOn = ({ startDate, endDate, weekdays }: Timetable, date: CalendarDate): boolean =>
+const runsOn = ({ startDate, endDate, weekdays }: Timetable, date: CalendarDate): boolean =>
   date >= startDate && (endDate === null || date <= endDate) && (weekdays?.includes(weekdayOf(date)) ?? true);
 
 /** Gives the instants in the period that a timetable names, in order. */

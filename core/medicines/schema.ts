@@ -48,7 +48,7 @@ export interface Medication {
   stopReason: string | null;
 }
 
-export const MARK_STATUSES = ['given', 'skipped', 'refused'] as const;
+const MARK_STATUSES = ['given', 'skipped', 'refused'] as const;
 export type MarkStatus = (typeof MARK_STATUSES)[number];
 export type DoseStatus = MarkStatus | 'due' | 'missed';
 

@@ -1,3 +1,4 @@
+import { capitalised } from '../../allergies/wording';
 import { lowersGlucose } from '../../drugs/medicine';
 import { groupBy } from '../../groupBy';
 import { doseKey, type Dose } from '../../medicines/doses';
@@ -29,7 +30,7 @@ const doseEvidence = (doses: readonly UntakenDose[]): Evidence[] =>
 export const dosesMissed: Rule = ({ doses, now }) => {
   if (doses.filter(wasNotTaken).length < OFTEN.atLeast) return null;
   const often = [...groupBy(doses, ({ order }) => order.seriesId).values()]
-    .map((own) => ({ name: own[0]?.order.name, due: own.length, untaken: own.filter(wasNotTaken) }))
+    .map((own) => ({ name: capitalised(own[0]?.order.name ?? ''), due: own.length, untaken: own.filter(wasNotTaken) }))
     .filter(({ due, untaken }) => untaken.length >= OFTEN.atLeast && untaken.length >= OFTEN.share * due)
     .sort((a, b) => b.untaken.length / b.due - a.untaken.length / a.due);
   const [worst] = often;

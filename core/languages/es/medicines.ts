@@ -35,7 +35,7 @@ export const medicines: typeof english = {
   stopped: 'Suspendido: {{name}}',
   status: {
     upcoming: 'Después',
-    due: 'Toca',
+    due: 'Toca ahora',
     given: 'Dada',
     skipped: 'Omitida',
     refused: 'Rechazada',
