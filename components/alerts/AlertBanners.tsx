@@ -23,6 +23,7 @@ import { useWording } from '../../lib/wording';
 import { attempt, Banner } from '../kit';
 
 const IN_PAGE_FOR = 15 * SECOND;
+const MOST_PRESSING_LAST: Alert['kind'][] = ['vital_low', 'fall'];
 
 const Notice = (banner: Parameters<typeof Banner>[0]): ReactNode => (
   <View className="px-4 pb-2">
@@ -43,15 +44,17 @@ function Urgent(): ReactNode {
   const all = useRecords('alert').data;
   const waitingForAnyone = all.filter(({ urgent, recipientIds }) => urgent && recipientIds.length > 0);
   const urgent = withStatus(waitingForAnyone, 'open').filter(({ id }) => path !== `/alerts/${id}`);
-  // The one that has waited longest is named, so that new ones cannot keep it out of sight.
-  const [oldest] = urgent.reverse();
+  // Of the most pressing kind, the one that has waited longest is named, so that new ones cannot keep it out of sight.
+  const [named] = urgent
+    .reverse()
+    .sort((a, b) => MOST_PRESSING_LAST.indexOf(b.kind) - MOST_PRESSING_LAST.indexOf(a.kind));
   return (
     <>
-      {oldest && (
+      {named && (
         <Notice
           tone="urgent"
           title={firstOf(urgent, wording)}
-          action={{ label: wording.t('alerts.banners.view'), onPress: () => router.push(`/alerts/${oldest.id}`) }}
+          action={{ label: wording.t('alerts.banners.view'), onPress: () => router.push(`/alerts/${named.id}`) }}
         />
       )}
       {unsent.length > 0 && (

@@ -19,17 +19,21 @@ const SHORTEST_DELAY = 1.5 * SECOND;
 
 const inTurn = pLimit(1);
 /** What this run of the app has scheduled, so that an unchanged notification is left alone. */
-const scheduled = new Map<string, string>();
+const scheduled = new Map<string, { content: string; offset: number; firesAt: number }>();
 
 /** Keeps a cancellation from overtaking what it cancels. A failure is reported and never stops the caller's work. */
 const onTray = (work: () => Promise<unknown>): Promise<void> => inTurn(work).then(() => undefined, reportFault);
 
 async function schedule({ at, ...notification }: ScheduledNotification): Promise<void> {
-  const signature = JSON.stringify([notification, at, Math.round(clock.offset / (2 * SECOND))]);
-  if (scheduled.get(notification.id) === signature) return;
-  const delay = elapsed(clock.now(), at);
-  await tray.post(notification, delay < SHORTEST_DELAY ? 0 : delay);
-  scheduled.set(notification.id, signature);
+  const content = JSON.stringify([notification, at]);
+  const offset = Math.round(clock.offset / (2 * SECOND));
+  const earlier = scheduled.get(notification.id);
+  // A corrected clock moves a pending notification, but must not sound a past one again.
+  if (earlier?.content === content && (earlier.offset === offset || earlier.firesAt <= Date.now())) return;
+  const wait = elapsed(clock.now(), at);
+  const delay = wait < SHORTEST_DELAY ? 0 : wait;
+  await tray.post(notification, delay);
+  scheduled.set(notification.id, { content, offset, firesAt: Date.now() + delay });
 }
 
 function unschedule(id: string): Promise<void> {

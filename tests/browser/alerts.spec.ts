@@ -165,6 +165,8 @@ it('sums up a flood, and mutes ordinary alerts only', async () => {
   await expect
     .poll(async () => (await notified(page)).slice(4))
     .toEqual([expect.stringContaining('Urgent: Low reading')]);
+  await wearableFall(admin, patient);
+  await see(page, /Urgent: Fall .*1 more/);
 });
 
 it('starts, extends and ends a shift, and says when the server has been out of reach', async () => {

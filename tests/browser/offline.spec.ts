@@ -114,7 +114,8 @@ it('goes on sending after a sign-out, and shows the next person nothing of the l
   const day = await admin.addCaretaker([], { name: 'Day Caretaker' });
   const page = await openApp(server, night);
   await see(page, 'Night Caretaker');
-  await page.route('**/api/readings', (route) => route.abort());
+  await night.call('setShift', { body: { on: true } });
+  await page.route(/api\/(readings|me\/shift)$/, (route) => route.abort());
   await saveReading(page, '140');
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
@@ -136,6 +137,7 @@ it('goes on sending after a sign-out, and shows the next person nothing of the l
   await page.unrouteAll();
   await expect.poll(() => admin.readings(patient)).toMatchObject([{ value1: 140, enteredBy: night.staff.id }]);
   await expect.poll(async () => (await night.send('me')).status).toBe(401);
+  expect(await admin.list('listPresence')).toEqual([]);
   await expect.poll(async () => (await storedKeys(page, 'token-')).length).toBe(1);
 });
 

@@ -6,6 +6,8 @@ import '../../components/shell/App';
 import { HOUR, MINUTE } from '../../core/time/instants';
 import { listenUntil } from '../../lib/alerts/foregroundService';
 import { request } from '../../lib/api';
+import { clock } from '../../lib/clock';
+import { scheduleOnly } from '../../lib/notifications';
 import { setPreferences, usePreferences } from '../../lib/preferences';
 import { signIn, signOut } from '../../lib/session';
 import { staffedHome, takeStep, wearableFall } from '../support/alerts';
@@ -118,4 +120,20 @@ it('keeps a station awake, and sounding until the fall is acknowledged', async (
   expect(useKeepAwake).toHaveBeenCalled();
   await press('Acknowledge Fall · Room 31');
   await eventually(async () => !speaker.playing && (await admin.alerts())[0].status === 'acknowledged');
+});
+
+it('does not sound a past notification again when the clock is corrected', async () => {
+  const past = {
+    id: 'dose/past',
+    channel: 'reminders',
+    title: 'Due',
+    body: 'Room 1',
+    url: '/',
+    at: clock.now(),
+  } as const;
+  await scheduleOnly('dose/', [past]);
+  clock.offset += MINUTE;
+  await scheduleOnly('dose/', [past]);
+  clock.offset -= MINUTE;
+  expect(phone.sounded.filter(({ identifier }) => identifier === past.id)).toHaveLength(1);
 });
