@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { accept } from '../../core/api/refusal';
@@ -7,13 +5,12 @@ import { note, noteOrBlank } from '../../core/api/fields';
 import { useWording } from '../../lib/wording';
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
-import { confirmDiscard } from './overlayStore';
+import { useLeaveGuard } from './guards';
 import { Screen, type ScreenProps } from './Screen';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
 import { useForm, type FormStatus } from './useForm';
-import { useUnloadGuard } from './useUnloadGuard';
 
 interface Submission {
   form: FormStatus;
@@ -48,17 +45,7 @@ const footOf = (frame: Submission & { footer?: ReactNode }): ReactNode => (
 );
 
 export function FormSheet(sheet: Submission & SheetProps): ReactNode {
-  return <Sheet dirty={sheet.form.dirty} {...sheet} footer={footOf(sheet)} />;
-}
-
-/** Asks before the screen is left with something unsaved. */
-export function useLeaveGuard(unsaved: boolean): void {
-  const { t } = useWording();
-  const navigation = useNavigation();
-  useUnloadGuard(unsaved);
-  usePreventRemove(unsaved, async ({ data }) => {
-    if (await confirmDiscard(t)) navigation.dispatch(data.action);
-  });
+  return <Sheet dirty={sheet.form.dirty} saving={sheet.form.busy} {...sheet} footer={footOf(sheet)} />;
 }
 
 export function FormScreen(screen: Submission & ScreenProps): ReactNode {

@@ -134,7 +134,11 @@ export function Screen(screen: ScreenProps): ReactNode {
         </View>
         {footer && <View className={`gap-2 px-4 pt-3 ${tab ? 'pb-3' : 'pb-1'}`}>{footer}</View>}
       </KeyboardAvoidingView>
-      {extras && !tab && <SignedInAs name={extras.signedInAs} />}
+      {extras && !tab && (
+        <View className={footer ? '' : 'border-t border-line'}>
+          <SignedInAs name={extras.signedInAs} />
+        </View>
+      )}
     </View>
   );
 }

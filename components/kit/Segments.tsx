@@ -21,12 +21,30 @@ const SLACK = 12;
 export function Segments<Value extends string>(segments: SegmentsProps<Value>): ReactNode {
   const { label, options, value, onChange, className = '' } = segments;
   const strip = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
-  const [{ shown, whole, passed }, setWidths] = useState({ shown: 0, whole: 0, passed: 0 });
-  const measure = (width: { shown: number } | { whole: number } | { passed: number }): void =>
-    setWidths((known) => ({ ...known, ...width }));
-  const offset = offsets[value] ?? 0;
-  useEffect(() => strip.current?.scrollTo({ x: Math.max(offset - PEEK, 0) }), [offset]);
+  // Kept out of state, so that a strip that fits is drawn once.
+  const sizes = useRef({ shown: 0, whole: 0, passed: 0 });
+  const offsets = useRef(new Map<Value, number>());
+  const [overflows, setOverflows] = useState(false);
+  const [hasMore, setHasMore] = useState(false);
+
+  function measure(size: Partial<typeof sizes.current>): void {
+    const { shown, whole, passed } = Object.assign(sizes.current, size);
+    setOverflows(shown > 0 && whole > shown + 1);
+    setHasMore(shown > 0 && whole - passed - shown > SLACK);
+  }
+
+  function reveal(offset = 0): void {
+    strip.current?.scrollTo({ x: Math.max(offset - PEEK, 0) });
+  }
+
+  function place(option: Value, offset: number): void {
+    offsets.current.set(option, offset);
+    if (overflows && option === value) reveal(offset);
+  }
+
+  useEffect(() => {
+    if (overflows) reveal(offsets.current.get(value));
+  }, [overflows, value]);
 
   return (
     <View className={`overflow-hidden rounded-full bg-primary-soft ${className}`}>
@@ -37,7 +55,7 @@ export function Segments<Value extends string>(segments: SegmentsProps<Value>): 
         contentContainerClassName="grow"
         scrollEventThrottle={50}
         onLayout={({ nativeEvent }) => measure({ shown: nativeEvent.layout.width })}
-        onContentSizeChange={(width) => measure({ whole: width })}
+        onContentSizeChange={(whole) => measure({ whole })}
         onScroll={({ nativeEvent }) => measure({ passed: nativeEvent.contentOffset.x })}
       >
         <View role="tablist" aria-label={label} className="grow flex-row p-1">
@@ -48,9 +66,7 @@ export function Segments<Value extends string>(segments: SegmentsProps<Value>): 
               aria-selected={option.value === value}
               hitSlop={4}
               onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets((known) => ({ ...known, [option.value]: layout.x }))
-              }
+              onLayout={({ nativeEvent }) => place(option.value, nativeEvent.layout.x)}
               className={`min-h-11 grow items-center justify-center rounded-full px-2.5 active:opacity-70 ${option.value === value ? 'bg-primary' : ''}`}
             >
               <Text size="caption" bold color={option.value === value ? 'onPrimary' : 'primary'}>
@@ -60,7 +76,7 @@ export function Segments<Value extends string>(segments: SegmentsProps<Value>): 
           ))}
         </View>
       </ScrollView>
-      {shown > 0 && whole - passed - shown > SLACK && (
+      {hasMore && (
         // The strip can be cut exactly between two words, and would then look complete.
         <View pointerEvents="none" className="absolute inset-y-0 right-0 justify-center bg-primary-soft pr-0.5">
           <Icon name="chevron-forward" size="small" />

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PatientRow } from '../../core/patients/schema';
 import { save } from '../../lib/outbox';
@@ -17,6 +17,12 @@ import { whereabouts } from './usePatientLine';
 const SECTIONS = { vitals: VitalsTab, meds: MedsTab, allergies: AllergiesTab, diet: DietTab, events: EventsTab };
 type Section = keyof typeof SECTIONS;
 const NAMES = Object.keys(SECTIONS) as Section[];
+
+/** Memoised, so that changing the sub-tab does not redraw those already visited. */
+const SectionPage = memo(function SectionPage({ name, patient }: { name: Section; patient: PatientRow }): ReactNode {
+  const Content = SECTIONS[name];
+  return <Content patient={patient} />;
+});
 
 export function PatientDetail({ patient }: { patient: PatientRow }): ReactNode {
   const wording = useWording();
@@ -61,10 +67,7 @@ export function PatientDetail({ patient }: { patient: PatientRow }): ReactNode {
         pages={NAMES}
         value={section}
         onChange={open}
-        renderPage={(name) => {
-          const Content = SECTIONS[name];
-          return <Content patient={patient} />;
-        }}
+        renderPage={(name) => <SectionPage name={name} patient={patient} />}
       />
     </Screen>
   );

@@ -21,12 +21,14 @@ export function PatientsScreen(): ReactNode {
   const now = useNow();
   const patients = useRecords('patient');
   const alike = useLookAlikes();
-  const [order, setOrder] = useState<Order>('room');
+  const [chosenOrder, setOrder] = useState<Order>('room');
+  // A new order redraws every row, which React then does in slices.
+  const order = useDeferredValue(chosenOrder);
   const [search, setSearch] = useState('');
   const [refreshing, setRefreshing] = useState(false);
   const [measuredId, setMeasuredId] = useState<string | null>(null);
   const measured = useRecord('patient', measuredId);
-  const attention = useAttention(order === 'attention');
+  const attention = useDeferredValue(useAttention(order === 'attention'));
   const isAdmin = useStaff().role === 'admin';
   const hasRound = useRound() !== null;
 
@@ -107,7 +109,7 @@ export function PatientsScreen(): ReactNode {
               <Segments
                 label={t('patients.order.label')}
                 options={ORDERS.map((value) => ({ value, label: t(`patients.order.${value}`) }))}
-                value={order}
+                value={chosenOrder}
                 onChange={setOrder}
               />
             </View>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ROLES, type Staff } from '../../core/accounts/schema';
-import { newId } from '../../lib/api';
+import { newId, useServerRead } from '../../lib/api';
 import { recordsNow, remember } from '../../lib/cache';
 import { saveAll } from '../../lib/outbox';
 import { useStaff } from '../../lib/session';
@@ -43,6 +43,7 @@ export function InviteSheet({ onClose }: Pick<StaffSheetProps, 'onClose'>): Reac
       router.push(`/staff/${invited.id}`);
     },
   });
+  const sendsNoMail = useServerRead('health').data?.codesGoTo === 'terminal';
   return (
     <FormSheet
       form={form}
@@ -52,7 +53,11 @@ export function InviteSheet({ onClose }: Pick<StaffSheetProps, 'onClose'>): Reac
       onClose={onClose}
     >
       <TextField label={t('settings.staff.name')} autoCapitalize="words" {...form.field('name')} />
-      <EmailField hint={t('settings.staff.inviteHint')} autoComplete="off" {...form.field('email')} />
+      <EmailField
+        hint={t(sendsNoMail ? 'settings.staff.inviteUnmailed' : 'settings.staff.inviteHint')}
+        autoComplete="off"
+        {...form.field('email')}
+      />
       <RoleField {...form.field('role')} />
     </FormSheet>
   );

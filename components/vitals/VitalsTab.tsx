@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PatientRow } from '../../core/patients/schema';
 import { dateIn } from '../../core/time/zones';
@@ -53,6 +53,8 @@ export function VitalsTab({ patient }: { patient: PatientRow }): ReactNode {
   const [openId, setOpenId] = useState<string>();
   const { data: history, status, retry } = useReadingHistory(patient.id);
   const log = useReadingLog(patient.id, metric, history);
+  // What lies under the chart is out of sight at first, so it is drawn just after the rest.
+  const isSettled = useDeferredValue(true, false);
   const latest = latestOf(history, metric);
   const opened = openId ? log.readings.find(({ id }) => id === openId) : undefined;
   const dayOf = (reading?: Reading): string => (reading ? dateIn(reading.takenAt, wording.facility.timeZone) : '');
@@ -86,10 +88,14 @@ export function VitalsTab({ patient }: { patient: PatientRow }): ReactNode {
       ) : (
         nothingYet
       )}
-      <InsightsCard patient={patient} />
-      <ReportButton patient={patient} />
-      <ReportFallButton patient={patient} />
-      {log.readings.length > 0 && (
+      {isSettled && (
+        <>
+          <InsightsCard patient={patient} />
+          <ReportButton patient={patient} />
+          <ReportFallButton patient={patient} />
+        </>
+      )}
+      {isSettled && log.readings.length > 0 && (
         <Text role="heading" aria-level={2} size="title" className="px-1 pt-4">
           {t('vitals.log.title')}
         </Text>
