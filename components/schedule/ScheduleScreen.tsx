@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { HISTORY_DAYS } from '../../core/medicines/history';
 import type { Instant } from '../../core/time/instants';
@@ -36,7 +36,8 @@ interface AgendaListProps {
   onDose: (dose: DoseChoice) => void;
 }
 
-function AgendaList({ view, now, onChange, onDose }: AgendaListProps): ReactNode {
+/** Memoised, so that opening a dose does not redraw the agenda behind it. */
+const AgendaList = memo(function AgendaList({ view, now, onChange, onDose }: AgendaListProps): ReactNode {
   const { t } = useWording();
   const care = useAllCare();
   const items = useAgenda(care, view, now);
@@ -94,7 +95,7 @@ function AgendaList({ view, now, onChange, onDose }: AgendaListProps): ReactNode
       />
     </>
   );
-}
+});
 
 export function ScheduleScreen(): ReactNode {
   const { t, day, date, facility } = useWording();
@@ -111,7 +112,11 @@ export function ScheduleScreen(): ReactNode {
   const days = DAYS_IN[span];
   // The device holds no older marks.
   const earliest = addDays(today, -HISTORY_DAYS);
-  const change = (changes: Partial<AgendaView>): void => setSettings((current) => ({ ...current, ...changes }));
+  const view = useMemo(() => ({ ...settings, first }), [settings, first]);
+  const change = useCallback(
+    (changes: Partial<AgendaView>) => setSettings((current) => ({ ...current, ...changes })),
+    [],
+  );
   const show = (next: CalendarDate): void => setChosen(next === today ? null : next > earliest ? next : earliest);
   const shown =
     span === 'day'
@@ -143,7 +148,7 @@ export function ScheduleScreen(): ReactNode {
         />
       </View>
       {/* A tab stays mounted, and would otherwise work out the agenda after every reading. */}
-      {isFocused && <AgendaList view={{ ...settings, first }} now={now} onChange={change} onDose={setMarking} />}
+      {isFocused && <AgendaList view={view} now={now} onChange={change} onDose={setMarking} />}
       {marking && <DoseSheet {...marking} onClose={() => setMarking(null)} />}
     </Screen>
   );
