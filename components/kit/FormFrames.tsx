@@ -45,7 +45,7 @@ const footOf = (frame: Submission & { footer?: ReactNode }): ReactNode => (
 );
 
 export function FormSheet(sheet: Submission & SheetProps): ReactNode {
-  return <Sheet dirty={sheet.form.dirty} saving={sheet.form.busy} {...sheet} footer={footOf(sheet)} />;
+  return <Sheet dirty={sheet.form.dirty} {...sheet} footer={footOf(sheet)} />;
 }
 
 export function FormScreen(screen: Submission & ScreenProps): ReactNode {

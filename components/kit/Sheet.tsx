@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../lib/theme';
 import { useWording } from '../../lib/wording';
 import { IconButton } from './Button';
-import { useLeaveGuard } from './guards';
+import { useBrowserGuard } from './guards';
 import { Overlays } from './Overlays';
 import { confirmDiscard } from './overlayStore';
 import { Text } from './Text';
@@ -17,8 +17,6 @@ export interface SheetProps {
   onClose: () => void;
   /** Asks before closing. */
   dirty?: boolean;
-  /** A save may leave the screen without that question. */
-  saving?: boolean;
   /** Stays in view, above the keyboard. */
   footer?: ReactNode;
   /** Called once it has slid in, which is when Android lets a field raise the keyboard. */
@@ -31,19 +29,14 @@ export interface SheetProps {
 const SLIDE_MS = 160;
 const EDGE = 16;
 
-/** A phone's back button goes to the sheet, but a browser's leaves the screen beneath it. */
-function BrowserBackGuard(): null {
-  useLeaveGuard(true);
-  return null;
-}
-
 /** Open for as long as it is mounted. A sheet that opens over another must be that one's child, for iOS. */
 export function Sheet(sheet: SheetProps): ReactNode {
-  const { title, subtitle, onClose, dirty, saving, footer, onOpened, scroll = true, children } = sheet;
+  const { title, subtitle, onClose, dirty = false, footer, onOpened, scroll = true, children } = sheet;
   const { t } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  useBrowserGuard(dirty, { onDiscard: onClose });
 
   async function close(): Promise<void> {
     if (!dirty || (await confirmDiscard(t))) onClose();
@@ -92,7 +85,6 @@ export function Sheet(sheet: SheetProps): ReactNode {
             {footer && <View className="gap-2 px-5 pt-2">{footer}</View>}
           </View>
         </KeyboardAvoidingView>
-        {Platform.OS === 'web' && dirty && !saving && <BrowserBackGuard />}
         <Overlays overSheet />
       </ThemeScope>
     </Modal>

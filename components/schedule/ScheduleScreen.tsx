@@ -115,7 +115,7 @@ export function ScheduleScreen(): ReactNode {
   const view = useMemo(() => ({ ...settings, first }), [settings, first]);
   const change = useCallback(
     (changes: Partial<AgendaView>) => setSettings((current) => ({ ...current, ...changes })),
-    [],
+    [setSettings],
   );
   const show = (next: CalendarDate): void => setChosen(next === today ? null : next > earliest ? next : earliest);
   const shown =
