@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { toE164 } from '../../core/patients/phone';
 import { dialledPart, maskFor, storedPhone } from './phoneText';
 
 it.each([
@@ -19,8 +20,10 @@ it.each(['555 01', 'ask the nurse'])('does not make a number out of %s', (typed)
   expect(storedPhone(dialledPart(typed), 'US')).not.toMatch(/^\+/);
 });
 
-it('never runs an extension into the number', () => {
-  expect(storedPhone(dialledPart('+1 202 555 0143 ext. 12'), 'US')).toBe('+12025550143');
+it('keeps a number with an extension as typed, for the form to refuse', () => {
+  const typed = '+1 202 555 0143 ext. 12';
+  expect(storedPhone(dialledPart(typed), 'US')).toBe(typed);
+  expect(toE164(typed)).toBeNull();
 });
 
 it('has a place in the mask for every digit, and ends on one', () => {

@@ -4,8 +4,9 @@ import { Refusal } from '../../core/api/refusal';
 import { findStaff } from '../access/actors';
 import { endTokens } from '../access/tokens';
 import { onChange, onCreate, onList } from '../http/recordRoutes';
-import { onRequest, onWrite, type Route } from '../http/route';
+import { onRequest, onWrite, type Admitted, type Route } from '../http/route';
 import { announceNewScope } from '../realtime/scope';
+import type { Services } from '../services';
 import { storeCode } from './codes';
 import { hasPassword } from './passwords';
 
@@ -22,7 +23,7 @@ export const staffRoutes: Route[] = [
   // A repeat mails again, which is how an admin retries after the mail server failed.
   {
     call: addStaff.call,
-    async handle(request, services) {
+    async handle(request: Admitted, services: Services): Promise<Staff> {
       const staff = (await addStaff.handle(request, services)) as Staff;
       await services.mail.sendInvitation?.(staff.authSubject, request.t);
       return staff;

@@ -237,8 +237,8 @@ it('reminds in the page at the due time, and leads to today’s doses', async ()
   const page = await openSchedule({ prepare: (blank) => blank.clock.install() });
   await button(page, /Metformin.*Later/).waitFor();
   await button(page, 'Next day').click();
-  await server.moveClock(60_000);
-  await page.clock.runFor(60_000);
+  // The clocks move in step. If the server's leapt ahead, the app would follow it, and the reminder would come and go.
+  while (server.now() < inMay(6, '08:00')) await Promise.all([server.moveClock(1000), page.clock.runFor(1000)]);
   await see(page, '1 dose due at 08:00');
   await button(page, 'View').click();
   await button(page, /^Metformin.*Due/).click();

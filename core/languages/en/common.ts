@@ -45,7 +45,7 @@ export const common = {
     invalid_time: 'Enter a time such as 08:30',
     invalid_instant: 'Enter a date and time that exist, with their offset from UTC',
     invalid_time_zone: 'Choose a time zone such as America/Chicago',
-    invalid_phone: 'Enter the whole number with its country code, such as +1 202 555 0143',
+    invalid_phone: 'Enter the whole number with its country code and no extension, such as +1 202 555 0143',
     too_long: 'Use at most {{max}} characters',
     too_short: 'Use at least {{min}} characters',
     too_many: 'Send at most {{max}} at a time',

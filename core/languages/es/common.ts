@@ -47,7 +47,7 @@ export const common: typeof english = {
     invalid_time: 'Escriba una hora como 08:30',
     invalid_instant: 'Escriba una fecha y hora que existan, con su diferencia con UTC',
     invalid_time_zone: 'Elija una zona horaria como Europe/Madrid',
-    invalid_phone: 'Escriba el número completo con el prefijo del país, como +34 912 345 678',
+    invalid_phone: 'Escriba el número completo con el prefijo del país y sin extensión, como +34 912 345 678',
     too_long: 'Use como máximo {{max}} caracteres',
     too_short: 'Use al menos {{min}} caracteres',
     too_many: 'Envíe como máximo {{max}} cada vez',
