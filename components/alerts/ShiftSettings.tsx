@@ -11,7 +11,7 @@ import { setPreferences, usePreferences } from '../../lib/preferences';
 import { useStaff } from '../../lib/session';
 import { useAppIsActive } from '../../lib/useAppIsActive';
 import { useWording } from '../../lib/wording';
-import { attempt, Banner, Button, Row, RowGroup, Section, SwitchRow, Text } from '../kit';
+import { attempt, Banner, Button, Row, RowGroup, Section, OnOffSetting, Text } from '../kit';
 import { StationSettings } from './StationSettings';
 
 const GROUPS = [
@@ -35,7 +35,7 @@ function Shift(): ReactNode {
   return (
     <Section title={t('alerts.shift.title')}>
       <RowGroup>
-        <SwitchRow
+        <OnOffSetting
           label={t('alerts.shift.on')}
           hint={until ? t('alerts.shift.until', { moment: moment(until, now) }) : t('alerts.shift.offDetail')}
           value={!!until}
@@ -77,7 +77,7 @@ function Notifications(): ReactNode {
     <Section title={t('alerts.settings.title')}>
       <RowGroup>
         {GROUPS.map(([group, kinds]) => (
-          <SwitchRow
+          <OnOffSetting
             key={group}
             label={t(`alerts.settings.groups.${group}`)}
             value={!kinds.some((kind) => muted.includes(kind))}

@@ -21,7 +21,7 @@ function Caption({ label, hint }: Pick<ToggleProps, 'label' | 'hint'>): ReactNod
 }
 
 /** Padded like a `Row`, for a `RowGroup`. Pass `className=""` inside a form. */
-export function SwitchRow({ label, hint, value, onChange, disabled, className = 'px-4' }: ToggleProps): ReactNode {
+export function OnOffSetting({ label, hint, value, onChange, disabled, className = 'px-4' }: ToggleProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View className={`flex-row items-center gap-3 ${className}`}>

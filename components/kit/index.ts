@@ -20,5 +20,5 @@ export { Stepper } from './Stepper';
 export { CountBadge, Tag, TONES, type Tone } from './Tag';
 export { GroupTitle, Text } from './Text';
 export { SearchField, TextField, type TextFieldProps } from './TextField';
-export { Checkbox, SwitchRow } from './Toggles';
+export { Checkbox, OnOffSetting } from './Toggles';
 export { useForm, type Form } from './useForm';

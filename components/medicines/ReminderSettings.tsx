@@ -4,7 +4,7 @@ import { setPreferences, usePreferences } from '../../lib/preferences';
 import { openExactAlarmSettings } from '../../lib/reminders/exactAlarms';
 import { useExactAlarms } from '../../lib/reminders/permission';
 import { useWording } from '../../lib/wording';
-import { attempt, Banner, RowGroup, Section, SwitchRow } from '../kit';
+import { attempt, Banner, RowGroup, Section, OnOffSetting } from '../kit';
 
 export function InexactRemindersWarning(): ReactNode {
   const { t } = useWording();
@@ -27,7 +27,7 @@ export function ReminderSettings(): ReactNode {
   return (
     <Section title={t('medicines.reminders.heading')}>
       <RowGroup>
-        <SwitchRow
+        <OnOffSetting
           label={t('medicines.reminders.toggle')}
           hint={t(Platform.OS === 'web' ? 'medicines.reminders.hintInBrowser' : 'medicines.reminders.hint')}
           value={wanted}

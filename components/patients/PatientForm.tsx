@@ -22,7 +22,7 @@ import {
   goBack,
   Section,
   showMessage,
-  SwitchRow,
+  OnOffSetting,
   Text,
   TextField,
   useForm,
@@ -89,7 +89,7 @@ export function PatientForm({ patient }: { patient?: Patient }): ReactNode {
           {...form.field('diabetesType')}
         />
         {patient && (
-          <SwitchRow
+          <OnOffSetting
             className=""
             label={t('patients.away.label')}
             hint={t('patients.away.hint')}

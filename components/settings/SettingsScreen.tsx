@@ -11,7 +11,7 @@ import { PasswordSheet } from '../accounts/PasswordSheet';
 import { zoneInWords } from '../accounts/TimeZoneField';
 import { ShiftSettings } from '../alerts/ShiftSettings';
 import { CatalogueNotice } from '../drugs/CatalogueNotice';
-import { Chips, Row, RowGroup, Screen, Section, SwitchRow, Text } from '../kit';
+import { Chips, Row, RowGroup, Screen, Section, OnOffSetting, Text } from '../kit';
 import { ReminderSettings } from '../medicines/ReminderSettings';
 import { SignOutButton } from '../offline/SignOutButton';
 import { VitalSettings } from '../vitals/VitalSettings';
@@ -92,7 +92,7 @@ function DevicePreferences(): ReactNode {
           value={preferences.language}
           onChange={(language) => setPreferences({ language })}
         />
-        <SwitchRow
+        <OnOffSetting
           label={t('settings.largerText')}
           hint={t('settings.largerTextHint')}
           value={preferences.largerText}

@@ -10,13 +10,13 @@ import { useWording } from '../../lib/wording';
 import { InstrumentCapture } from '../devices/InstrumentCapture';
 import { Button, MomentField, PickerField, TextField } from '../kit';
 import { contextOptions, metricOptions } from './choices';
-import type { ReadingForm } from './useReadingForm';
+import type { MeasurementDraft } from './useMeasurementDraft';
 import { ValueFields } from './ValueFields';
 
 /** On a narrower screen the two pickers would cut their words, so the context moves below the digits. */
 const WIDTH_FOR_TWO_PICKERS = 384;
 
-export function ReadingFields({ form, patient }: { form: ReadingForm; patient: Patient }): ReactNode {
+export function ReadingFields({ form, patient }: { form: MeasurementDraft; patient: Patient }): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const sideBySide = useWindowDimensions().width >= WIDTH_FOR_TWO_PICKERS * useTheme().scale;

@@ -7,10 +7,10 @@ import { formatLimits } from '../../core/vitals/wording';
 import { useWording } from '../../lib/wording';
 import { Button, Text, TextField } from '../kit';
 import { StatusTag } from './StatusTag';
-import type { ReadingForm } from './useReadingForm';
+import type { MeasurementDraft } from './useMeasurementDraft';
 
 interface ValueFieldsProps {
-  form: ReadingForm;
+  form: MeasurementDraft;
   limits: Limits;
   autoFocus?: boolean;
 }

@@ -9,7 +9,7 @@ import { Button, showMessage, SubmitButton, type Sheet } from '../kit';
 import { usePatientLine } from '../patients/usePatientLine';
 import { LowGlucoseStep } from './LowGlucoseStep';
 import { ReadingFields } from './ReadingFields';
-import { useReadingForm, type ReadingDraft } from './useReadingForm';
+import { useMeasurementDraft, type ReadingDraft } from './useMeasurementDraft';
 
 export type SheetContent = ComponentProps<typeof Sheet>;
 
@@ -35,7 +35,7 @@ export function useReadingEntry({ patient, start, onSaved, onClose }: EntryOptio
   const { t } = wording;
   const frame = { subtitle: usePatientLine(patient), onClose };
   const [isLow, setIsLow] = useState(false);
-  const form = useReadingForm(patient.id, start, (reading) => {
+  const form = useMeasurementDraft(patient.id, start, (reading) => {
     onSaved?.(reading);
     if (callsForLowStep(reading)) return setIsLow(true);
     showMessage(t('vitals.entry.saved', { reading: formatReading(reading, wording), name: patient.name }));

@@ -8,11 +8,11 @@ import { useNow } from '../../../lib/clock';
 import { useWording } from '../../../lib/wording';
 import { Card, Tag, Text } from '../../kit';
 import { useLookAlikes } from '../../patients/usePatientLine';
-import type { ReadingForm } from '../useReadingForm';
+import type { MeasurementDraft } from '../useMeasurementDraft';
 import { ValueFields } from '../ValueFields';
 
 /** Stays mounted from one patient to the next, which keeps the keypad open. */
-export function RoundEntry({ patient, form }: { patient: PatientRow; form: ReadingForm }): ReactNode {
+export function RoundEntry({ patient, form }: { patient: PatientRow; form: MeasurementDraft }): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const now = useNow();

@@ -9,7 +9,7 @@ import { useWording } from '../../../lib/wording';
 import { Banner, Button, confirm, confirmDiscard, goBack, ProgressBar, Screen, Text, useLeaveGuard } from '../../kit';
 import { LowGlucoseSheet } from '../LowGlucoseStep';
 import { callsForLowStep } from '../useReadingEntry';
-import { BLANK_DRAFT, useReadingForm } from '../useReadingForm';
+import { BLANK_DRAFT, useMeasurementDraft } from '../useMeasurementDraft';
 import { RoundEntry } from './RoundEntry';
 import { setRound } from './roundStore';
 import { StopList } from './StopList';
@@ -26,7 +26,7 @@ export function RoundWalk({ round }: { round: Round }): ReactNode {
   const [low, setLow] = useState<PatientRow>();
 
   const blank = { ...BLANK_DRAFT, metric, context };
-  const form = useReadingForm(currentId ?? '', blank, (reading) => {
+  const form = useMeasurementDraft(currentId ?? '', blank, (reading) => {
     haptics.success();
     setLastSaved(t('vitals.round.justSaved', { name: current?.name, reading: formatReading(reading, wording) }));
     if (callsForLowStep(reading)) setLow(current);

@@ -24,7 +24,7 @@ export interface ReadingDraft extends TypedValues {
   measured: TypedValues | null;
 }
 
-export interface ReadingForm extends Form<ReadingDraft> {
+export interface MeasurementDraft extends Form<ReadingDraft> {
   /** What the typed values would be, once they are a valid reading. */
   status: Status | null;
   takenAt: Instant;
@@ -50,11 +50,11 @@ const bodyOf = (draft: ReadingDraft, patientId: string, { facility }: Wording, t
   source: draft.measured?.value1 === draft.value1 && draft.measured.value2 === draft.value2 ? 'device' : 'manual',
 });
 
-export function useReadingForm(
+export function useMeasurementDraft(
   patientId: string,
   start: Partial<ReadingDraft>,
   onSaved: (reading: Reading) => void,
-): ReadingForm {
+): MeasurementDraft {
   const wording = useWording();
   const { t } = wording;
   const patient = useRecord('patient', patientId);
