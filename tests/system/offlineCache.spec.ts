@@ -14,13 +14,12 @@ let patient: any;
 let disk: MemoryDisk;
 let device: TestDevice;
 
+/** As on screen, a patient's readings are the chart and the history together. */
+const hasReadingsOf = ({ id }) =>
+  device.views.status(`chart/${id}`) === 'ready' && device.views.status(`history/${id}`) === 'ready';
+
 const fetchedAhead = () =>
-  eventually(
-    () =>
-      device.refresher.upToDate &&
-      device.views.list('patient').every(({ id }) => device.views.status(`history/${id}`) === 'ready'),
-    100_000,
-  );
+  eventually(() => device.refresher.upToDate && device.views.list('patient').every(hasReadingsOf), 100_000);
 
 async function open(who = admin) {
   await device?.cache.store();
@@ -62,7 +61,7 @@ it('opens without a network on what it fetched ahead, and knows its age', async 
   await open();
   expect(row()).toMatchObject({ latestGlucose: { value1: 250 }, openAlerts: 1 });
   expect(device.currentAt.getState()! > server.now(-MINUTE)).toBe(true);
-  await eventually(() => device.views.status(`history/${patient.id}`) === 'ready');
+  await eventually(() => hasReadingsOf(patient));
   expect(device.views.history(patient.id).map(({ value1 }) => value1)).toEqual([250, 110]);
 });
 
