@@ -1,6 +1,7 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 import { OperatorError } from '../log';
 import type { UntypedDatabase } from './columns';
+import { isPostgres } from './queries';
 import { TABLE_SETS, type Database } from './schema';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -29,7 +30,7 @@ async function appliedMigrations(db: Database): Promise<string[]> {
 export async function migrate(db: Database): Promise<void> {
   refuseNewerRelease(await appliedMigrations(db));
   // Kysely wraps migrations in a transaction only on PostgreSQL. SQLite has one connection, so this one holds them all.
-  const wrap = !db.getExecutor().adapter.supportsTransactionalDdl;
+  const wrap = !isPostgres(db);
   if (wrap) await sql`begin immediate`.execute(db);
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
   if (error) throw error;

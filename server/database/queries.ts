@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery, Kysely } from 'kysely';
+import { PostgresAdapter, type Compilable, type CompiledQuery, type Kysely } from 'kysely';
 import type { Records, RecordType } from '../../core/api/records';
 import { encodeValue, Slot } from './encoding';
 import type { Database, Tables } from './schema';
@@ -7,6 +7,8 @@ type Row = Record<string, unknown>;
 
 /** For queries written once for every table, which Kysely's types cannot express. */
 export const anyTable = (db: Database): Kysely<Record<string, Row>> => db as unknown as Kysely<Record<string, Row>>;
+
+export const isPostgres = (db: Database): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
 type Prepared<Args extends unknown[], Result> = (db: Database, ...args: Args) => Promise<Result[]>;
 

@@ -44,7 +44,7 @@ export async function serveApi(
     app.route<{ Params: { id?: string } }>({
       method: call.method,
       url: call.path,
-      async handler(request) {
+      async handler(request, reply) {
         const actor = await admit(call.access, bearerOf(request), services);
         const { 'idempotency-key': idempotencyKey, [ENTERED_AT_HEADER]: enteredAt } = accept(headers, request.headers);
         const admitted: Admitted = {
@@ -58,7 +58,9 @@ export async function serveApi(
           ...readerOf(request),
         };
         await countRequest(call, admitted);
-        return (await handle(admitted, services)) ?? {};
+        const answer = (await handle(admitted, services)) ?? {};
+        if (Buffer.isBuffer(answer)) reply.type('application/json; charset=utf-8');
+        return answer;
       },
     });
   }

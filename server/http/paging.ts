@@ -2,6 +2,9 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Page } from '../../core/api/call';
 import { Refusal } from '../../core/api/refusal';
 
+export const cursorOf = <Field extends string>(last: Record<Field | 'id', string>, field: Field): string =>
+  `${last[field]}_${last.id}`;
+
 /** Pages by time and id, newest first, so that a page costs the same however deep it lies. */
 export function newestFirst<Field extends string>(
   field: Field,
@@ -27,7 +30,7 @@ export function newestFirst<Field extends string>(
     },
     pageOf(rows) {
       const last = rows.length > size ? rows[size - 1] : undefined;
-      return { items: rows.slice(0, size), next: last ? `${last[field]}_${last.id}` : null };
+      return { items: rows.slice(0, size), next: last ? cursorOf(last, field) : null };
     },
   };
 }

@@ -97,6 +97,13 @@ it('pages through equal times and mixed metrics with none lost or repeated', asy
   );
 });
 
+it('lists a reading exactly as it was stored, whatever its note holds', async () => {
+  const note = '"quoted" \\ \n ñ 🙂 {"id": 1}';
+  const weight = await admin.addReading(patient, 157.7, { metric: 'weight', unit: 'lb', note, timeUncertain: true });
+  const glucose = await admin.addReading(patient, 100, { takenAt: server.now(-HOUR) });
+  expect(await admin.readings(patient)).toEqual([weight, glucose]);
+});
+
 it('counts a retracted reading nowhere, and resolves its alert', async () => {
   await admin.addReading(patient, 110, { takenAt: server.now(-40 * DAY) });
   const { id } = await admin.addReading(patient, 310);

@@ -3,19 +3,13 @@ import { accept, Refusal } from '../../core/api/refusal';
 import type { BatchOutcome } from '../../core/vitals/calls';
 import type { Reading } from '../../core/vitals/schema';
 import { summariseGlucose } from '../../core/vitals/statistics';
-import { METRICS } from '../../core/vitals/units';
 import { resolveAlerts } from '../alerts/resolve';
 import { toApiError } from '../http/errors';
-import { newestFirst } from '../http/paging';
 import { idTaken, onChange, type RecordContext } from '../http/recordRoutes';
-import { onRequest, onWrite, type Route } from '../http/route';
+import { onRequest, onWrite, serialised, type Route } from '../http/route';
+import { readingsPageJson } from './page';
 import { readingsOf } from './queries';
 import { storeReadings, type Receipt } from './store';
-
-const pages = newestFirst('takenAt', 1000);
-
-const newerFirst = (a: Reading, b: Reading): number =>
-  (a.takenAt === b.takenAt ? a.id < b.id : a.takenAt < b.takenAt) ? 1 : -1;
 
 /** A row of a batch passes the same schema, gate and rule as a single reading. */
 async function admitRows(rows: unknown[], { gate, origin }: RecordContext): Promise<(Reading | Refusal)[]> {
@@ -69,17 +63,9 @@ export const readingRoutes: Route[] = [
     after: ({ id, patientId }, _, { write }) => resolveAlerts(write, { patientId, sourceId: id }, 'entered_in_error'),
   }),
 
-  // One query per metric follows the index, where one over all three would sort the patient's whole history.
-  onRequest(calls.listReadings, async ({ subject, db, query: { metric, from, to, after } }) => {
-    const found: Reading[][] = [];
-    for (const each of metric ? [metric] : METRICS) {
-      let query = readingsOf(db, subject.id, each);
-      if (from) query = query.where('takenAt', '>=', from);
-      if (to) query = query.where('takenAt', '<', to);
-      found.push(await pages.select(query, after).execute());
-    }
-    return pages.pageOf(found.flat().sort(newerFirst));
-  }),
+  onRequest(calls.listReadings, async ({ subject, db, query }) =>
+    serialised(await readingsPageJson(db, subject.id, query)),
+  ),
 
   onRequest(calls.summarise, async ({ subject, db, query: { from, to } }) => {
     const rows = await readingsOf(db, subject.id, 'glucose')

@@ -42,25 +42,25 @@ export function createCommitter(db: Database, grouping: Grouping, channel: Notic
     else job.reject(error);
   }
 
-  async function commitTogether(jobs: Job[]): Promise<void> {
+  /** Savepoints cost a copy of each page that a write touches, so a group takes them only after one of its writes has failed. */
+  async function commitTogether(jobs: Job[], withSavepoints = false): Promise<void> {
     const settlements: (() => void)[] = [];
     try {
       const notices = await db.transaction().execute(async (transaction) => {
         const writes: Write[] = [];
-        const alone = jobs.length === 1;
         for (const job of jobs) {
           const write = new Write(transaction, now(), job.actorId);
-          if (!alone) await transaction.executeQuery(SAVEPOINT);
+          if (withSavepoints) await transaction.executeQuery(SAVEPOINT);
           try {
             const result = await job.work(write);
             writes.push(write);
             settlements.push(() => job.resolve(result));
           } catch (error) {
-            if (alone || storageRefusal(error)) throw error;
+            if (!withSavepoints || storageRefusal(error)) throw error;
             await transaction.executeQuery(UNDO);
             settlements.push(() => fail(job, error));
           }
-          if (!alone) await transaction.executeQuery(RELEASE);
+          if (withSavepoints) await transaction.executeQuery(RELEASE);
         }
         const auditRows = writes.flatMap((write) => write.auditRows);
         await insertRows(transaction, 'audit', auditRows);
@@ -70,6 +70,7 @@ export function createCommitter(db: Database, grouping: Grouping, channel: Notic
       });
       channel.afterCommit(notices);
     } catch (error) {
+      if (jobs.length > 1 && !withSavepoints) return commitTogether(jobs, true);
       for (const job of jobs) fail(job, error);
       return;
     }
