@@ -52,7 +52,7 @@ export function ResolveSheet({ alert, patientName, onClose }: ResolveSheetProps)
       subtitle={[patientName, describeAlert(alert, wording)].filter(Boolean).join(' · ')}
       submitLabel={t('alerts.resolve')}
       onClose={onClose}
-      onOpened={() => form.focus('note')}
+      startAt="note"
     >
       <TextField label={t('alerts.resolveNote')} multiline {...form.field('note')} />
       {others.length > 0 && (

@@ -20,7 +20,7 @@ function NewStationSheet({ onClose }: { onClose: () => void }): ReactNode {
       title={t('alerts.station.heading')}
       submitLabel={t('alerts.station.start')}
       onClose={onClose}
-      onOpened={() => form.focus('name')}
+      startAt="name"
     >
       <TextField label={t('alerts.station.name')} hint={t('alerts.station.nameHint')} {...form.field('name')} />
     </FormSheet>

@@ -42,7 +42,7 @@ export function AllergySheet({ patient, allergy, onClose }: AllergySheetProps): 
       title={t(allergy ? 'allergies.edit' : 'allergies.add')}
       subtitle={subtitle}
       onClose={onClose}
-      onOpened={() => !allergy && form.focus('allergen')}
+      startAt={allergy ? undefined : 'allergen'}
     >
       <AllergenField {...form.field('allergen')} />
       {affected.block ? (

@@ -44,8 +44,16 @@ const footOf = (frame: Submission & { footer?: ReactNode }): ReactNode => (
   </>
 );
 
-export function FormSheet(sheet: Submission & SheetProps): ReactNode {
-  return <Sheet dirty={sheet.form.dirty} {...sheet} footer={footOf(sheet)} />;
+interface FormSheetProps extends Submission, Omit<SheetProps, 'onOpened'> {
+  /** The text field that takes the cursor as the sheet opens. */
+  startAt?: string;
+}
+
+export function FormSheet({ startAt, ...sheet }: FormSheetProps): ReactNode {
+  const { form } = sheet;
+  return (
+    <Sheet dirty={form.dirty} {...sheet} onOpened={() => startAt && form.startAt(startAt)} footer={footOf(sheet)} />
+  );
 }
 
 export function FormScreen(screen: Submission & ScreenProps): ReactNode {
@@ -72,7 +80,7 @@ export function NoteSheet({ label, message, optional, onSubmit, ...sheet }: Note
     },
   });
   return (
-    <FormSheet {...sheet} form={form} onOpened={() => form.focus('text')}>
+    <FormSheet {...sheet} form={form} startAt="text">
       {message ? <Text color="muted">{message}</Text> : null}
       <TextField label={label} multiline {...form.field('text')} />
     </FormSheet>

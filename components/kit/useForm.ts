@@ -8,15 +8,14 @@ import {
   type FieldPathValue,
   type FieldValues,
 } from 'react-hook-form';
+import { Keyboard, Platform, type TextInput } from 'react-native';
 import { describeProblem } from '../../core/api/refusal';
 import { reportFault } from '../../lib/crashReports';
 import { haptics } from '../../lib/haptics';
 import { isRefusal, problemsIn } from '../../lib/problems';
 import { useWording } from '../../lib/wording';
 
-interface Focusable {
-  focus: () => void;
-}
+type Focusable = Pick<TextInput, 'focus' | 'blur' | 'isFocused'>;
 
 interface FormOptions<Values> {
   initial: Values;
@@ -32,6 +31,8 @@ interface FormOptions<Values> {
 /** The part of a form that its frame needs. */
 export interface FormStatus {
   submit: () => Promise<void>;
+  /** Puts the cursor in that field, unless the person has already chosen another. */
+  startAt: (name: string) => void;
   busy: boolean;
   dirty: boolean;
   /** What belongs to no field on show. */
@@ -99,6 +100,14 @@ export function useForm<Values extends FieldValues>({
       setError(namesOnShow.has(name) ? (name as FieldPath<Values>) : 'root', { message });
   }
 
+  function startAt(name: string): void {
+    const input = inputs.get(name);
+    if ([...inputs.values()].some((other) => other !== input && other?.isFocused())) return;
+    // Android raises no keyboard for a field focused before its sheet is up, and ignores a second focus.
+    if (Platform.OS === 'android' && !Keyboard.isVisible()) input?.blur();
+    input?.focus();
+  }
+
   async function submit(): Promise<void> {
     if (submitting.current) return;
     submitting.current = true;
@@ -125,6 +134,7 @@ export function useForm<Values extends FieldValues>({
     refuse,
     reset: (next) => reset(next),
     focus: (name) => inputs.get(name)?.focus(),
+    startAt,
     field(name) {
       namesOnShow.add(name);
       return {

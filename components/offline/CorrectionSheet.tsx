@@ -24,7 +24,7 @@ export function CorrectionSheet({ entry, onClose }: { entry: Entry; onClose: () 
       title={t('offline.notSaved.correctTitle')}
       subtitle={[kindOf(entry, wording), patientsOf(entry, wording)].filter(Boolean).join(' · ')}
       onClose={onClose}
-      onOpened={() => form.focus(refusedField(entry) ?? '')}
+      startAt={refusedField(entry)}
     >
       {entry.refusal && <Banner tone="warning" message={describeProblem(entry.refusal, t)} />}
       {fields.map(({ name, kind, label, unit }) => {

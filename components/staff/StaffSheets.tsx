@@ -49,7 +49,7 @@ export function InviteSheet({ onClose }: Pick<StaffSheetProps, 'onClose'>): Reac
       form={form}
       title={t('settings.staff.invite')}
       submitLabel={t('settings.staff.inviteAction')}
-      onOpened={() => form.focus('name')}
+      startAt="name"
       onClose={onClose}
     >
       <TextField label={t('settings.staff.name')} autoCapitalize="words" {...form.field('name')} />

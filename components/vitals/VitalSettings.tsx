@@ -58,12 +58,7 @@ function ProtocolSheet({ onSave, ...sheet }: EditorProps): ReactNode {
   const { lowProtocol } = useFacility();
   const form = useForm({ initial: { lowProtocol }, onSubmit: (_, changed) => onSave(changed) });
   return (
-    <FormSheet
-      {...sheet}
-      form={form}
-      subtitle={t('vitals.settings.protocolHint')}
-      onOpened={() => form.focus('lowProtocol')}
-    >
+    <FormSheet {...sheet} form={form} subtitle={t('vitals.settings.protocolHint')} startAt="lowProtocol">
       <TextField multiline numberOfLines={8} label={t('vitals.low.protocol')} {...form.field('lowProtocol')} />
     </FormSheet>
   );

@@ -53,7 +53,7 @@ export function useReadingEntry({ patient, start, onSaved, onClose }: EntryOptio
         ...frame,
         title: t('vitals.entry.title'),
         dirty: form.dirty,
-        onOpened: () => form.focus('value1'),
+        onOpened: () => form.startAt('value1'),
         children: <ReadingFields form={form} patient={patient} />,
         footer: <SubmitButton form={form} />,
       };

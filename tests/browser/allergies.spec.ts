@@ -23,6 +23,25 @@ async function openAllergies({ allergies = [], medicines = [], ...options }: any
 
 const radio = (page, name) => page.getByRole('radio', { name });
 
+it('puts the cursor in the first field, but leaves it in one chosen while the sheet slides in', async () => {
+  const { page } = await openAllergies();
+  const focused = () => page.evaluate(() => document.activeElement?.ariaLabel);
+  await button(page, 'Add allergy').click();
+  await expect.poll(focused).toBe('Allergen');
+  await button(page, 'Close').click();
+
+  await page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      const reaction = document.querySelector<HTMLElement>('[aria-label="Reaction"]');
+      reaction?.focus();
+      if (reaction) observer.disconnect();
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await button(page, 'Add allergy').click();
+  await page.keyboard.type('hives and wheezing', { delay: 50 });
+  expect(await field(page, 'Reaction').inputValue()).toBe('hives and wheezing');
+});
+
 it('records, edits and deletes an allergy, and tells “none known” from “none recorded”', async () => {
   const { page, stored } = await openAllergies();
   await see(page, 'Ask the patient or their guardian');

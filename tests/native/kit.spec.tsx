@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { canOpenURL, openURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { CallGuardianButton } from '../../components/calling/CallGuardianButton';
 import { FormSheet, MomentField, TextField, useForm } from '../../components/kit';
 import { fill, press, renderPart, serverForTests } from '../support/native';
@@ -10,7 +10,7 @@ const server = serverForTests();
 function NameSheet({ onSubmit = jest.fn(), onClose = jest.fn() }) {
   const form = useForm({ initial: { name: '', room: '12' }, onSubmit });
   return (
-    <FormSheet form={form} title="Test sheet" onClose={onClose}>
+    <FormSheet form={form} title="Test sheet" startAt="name" onClose={onClose}>
       <TextField label="Name" {...form.field('name')} />
     </FormSheet>
   );
@@ -35,6 +35,14 @@ it('submits once for two quick taps, with only what changed', async () => {
   const save = screen.getByRole('button', { name: 'Save' });
   await act(async () => [1, 2].forEach(() => fireEvent.press(save)));
   expect(onSubmit.mock.calls).toEqual([[{ name: 'Test Patient', room: '12' }, { name: 'Test Patient' }]]);
+});
+
+it('focuses the first field of a sheet, afresh on Android so that the keyboard rises', async () => {
+  const { focus, blur } = jest.mocked(TextInput.prototype);
+  for (const method of [focus, blur]) method.mockClear();
+  await renderPart(await server.newFacility(), <NameSheet />);
+  await waitFor(() => expect(focus).toHaveBeenCalledTimes(1));
+  expect(blur).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 it('asks before a sheet drops typed text', async () => {
