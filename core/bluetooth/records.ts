@@ -60,10 +60,19 @@ export function withoutFalseHigh(records: MeterRecord[]): MeterRecord[] {
 
 export const lacksContext = (record: MeterRecord): boolean => record.contextFollows && record.context === null;
 
-/** What a broken transfer may keep. A record cut off from its context could be a ketone test, so it must come again. */
-export function wholeRecords(records: MeterRecord[]): MeterRecord[] {
-  const firstSplit = records.findIndex(lacksContext);
-  return firstSplit === -1 ? records : records.slice(0, firstSplit);
+/** The numbers that follow a gap, which is either a lost record or a number that the meter skipped. */
+export function numbersAfterGaps(records: MeterRecord[], from: number | null): number[] {
+  const numbers = records.map(({ sequence }) => sequence);
+  return numbers.filter((number, index) => number > (numbers[index - 1] ?? from ?? -1) + 1);
+}
+
+/**
+ * What a broken transfer may keep. A record cut off from its context could be a ketone test, and the checkpoint
+ * would pass a lost one for good, so both must be asked for again.
+ */
+export function wholeRecords(records: MeterRecord[], afterGaps: ReadonlySet<number>): MeterRecord[] {
+  const end = records.findIndex((record) => lacksContext(record) || afterGaps.has(record.sequence));
+  return end === -1 ? records : records.slice(0, end);
 }
 
 /** Null when the checkpoint's own record is not among them, which is the sign of a restarted sequence. */

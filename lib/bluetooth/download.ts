@@ -6,6 +6,7 @@ import {
   checkpointAfter,
   lacksContext,
   mergeRecords,
+  numbersAfterGaps,
   recordsAfter,
   wholeRecords,
   type MeterRecord,
@@ -86,8 +87,16 @@ async function fetchWhole(channel: RecordChannel, from: number | null, renumbers
   return { ...first, records: mergeRecords(first.records, second.records, renumbers), failure };
 }
 
-/** Adds the records after `cursor` to the download, and throws if the transfer broke off. */
-async function receive(channel: RecordChannel, download: Download, cursor: Checkpoint | null): Promise<void> {
+/**
+ * Adds the records after `cursor` to the download, and throws if the transfer broke off.
+ * A gap that is already in `seenGaps` has come twice, and so is taken for the meter's own.
+ */
+async function receive(
+  channel: RecordChannel,
+  download: Download,
+  cursor: Checkpoint | null,
+  seenGaps: Set<number>,
+): Promise<void> {
   const { renumbers } = download.identity;
   const from = renumbers ? null : (cursor?.sequence ?? null);
   let transfer = await fetchWhole(channel, from, renumbers);
@@ -100,7 +109,11 @@ async function receive(channel: RecordChannel, download: Download, cursor: Check
   download.malformed = Math.max(download.malformed, transfer.malformed);
   if (transfer.failure) {
     // A renumbering meter may send its newest record first, so a part of its memory marks no place to resume from.
-    if (newer && !renumbers) download.records = download.records.concat(wholeRecords(newer));
+    if (newer && !renumbers) {
+      const newGaps = new Set(numbersAfterGaps(newer, from).filter((number) => !seenGaps.has(number)));
+      download.records = download.records.concat(wholeRecords(newer, newGaps));
+      for (const number of newGaps) seenGaps.add(number);
+    }
     throw transfer.failure;
   }
   download.restarted ||= newer === null;
@@ -111,6 +124,7 @@ async function receive(channel: RecordChannel, download: Download, cursor: Check
 export async function downloadMeter(radio: Radio, advert: Advert, options: DownloadOptions): Promise<Download> {
   const { expected, now, signal, onProgress } = options;
   let partial = null as Download | null;
+  const seenGaps = new Set<number>();
 
   async function attempt(link: Link): Promise<Download> {
     const identity = await readIdentity(link, advert);
@@ -126,7 +140,7 @@ export async function downloadMeter(radio: Radio, advert: Advert, options: Downl
         onProgress({ step: 'receiving', received: earlier + received, expected: total && earlier + total }),
     });
     try {
-      await receive(channel, download, checkpointAfter(download.records, expected?.checkpoint ?? null));
+      await receive(channel, download, checkpointAfter(download.records, expected?.checkpoint ?? null), seenGaps);
       return download;
     } finally {
       channel.close();

@@ -1,7 +1,7 @@
 import { GATT, type Characteristic } from '../../core/bluetooth/gatt';
 import { decodeContext, decodeGlucose, type GlucoseContext, type GlucoseRecord } from '../../core/bluetooth/glucose';
 import { decodeRecordAnswer, OUTCOME, recordRequest } from '../../core/bluetooth/recordAccess';
-import { assembleRecords, withoutFalseHigh, type MeterRecord } from '../../core/bluetooth/records';
+import { assembleRecords, numbersAfterGaps, withoutFalseHigh, type MeterRecord } from '../../core/bluetooth/records';
 import { SECOND } from '../../core/time/instants';
 import { hasProblem, RadioError, type Link, type Stop } from './radio';
 import { listenFor, PATIENCE, retrying } from './waiting';
@@ -18,7 +18,7 @@ const SILENCE = {
 export interface Transfer {
   records: MeterRecord[];
   malformed: number;
-  /** Fewer different records came than the meter counted. */
+  /** Fewer different records came than the meter counted or, where it cannot count, than it numbered. */
   short: boolean;
   /** The meter poured out its whole memory on subscription, and takes no requests. */
   unasked: boolean;
@@ -88,11 +88,12 @@ export class RecordChannel {
     }
     const { measurements, contexts, malformed, count } = this.arrivals;
     this.arrivals = noArrivals();
-    const records = assembleRecords(measurements, contexts, this.options.renumbers);
+    const sent = assembleRecords(measurements, contexts, this.options.renumbers);
+    const records = withoutFalseHigh(sent);
     return {
-      records: withoutFalseHigh(records),
+      records,
       malformed,
-      short: records.length + malformed < (count ?? 0),
+      short: count ? sent.length + malformed < count : numbersAfterGaps(records, from).length > 0,
       unasked,
       failure,
     };

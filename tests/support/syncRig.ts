@@ -7,7 +7,7 @@ import { before, MINUTE } from '../../core/time/instants';
 import { downloadMeter } from '../../lib/bluetooth/download';
 import type { Progress } from '../../lib/bluetooth/progress';
 import type { MeterProfile, SimulatedMeter } from '../../lib/bluetooth/simulated/meter';
-import { storedRecord } from '../../lib/bluetooth/simulated/packets';
+import { storedRecord, type MeterTest } from '../../lib/bluetooth/simulated/packets';
 import { SimulatedRadio } from '../../lib/bluetooth/simulated/radio';
 import { planSync } from '../../lib/bluetooth/syncPlan';
 
@@ -27,6 +27,12 @@ export async function inFakeTime<Value>(work: Promise<Value>): Promise<Value> {
   await Promise.allSettled([work, vi.runAllTimersAsync()]);
   return work;
 }
+
+/** One test a minute, each changed as given. */
+export const tests = (...changes: Partial<MeterTest>[]) =>
+  changes.map((change, sequence) =>
+    storedRecord({ sequence, baseTime: localAgo(300 - sequence), result: 100 + sequence, ...change }),
+  );
 
 /** The sync engine against a simulated meter. Nothing removes repeats from `stored`, so a test sees them. */
 export class SyncRig {
