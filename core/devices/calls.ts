@@ -57,6 +57,7 @@ export const deviceCalls = {
     summary: "A wearable's report of a fall, its battery or its running total of calls",
     access: 'wearable',
     body: wearableEvent,
+    answer: answers<{ ignored: string[] }>(),
   }),
   listDeviceActivity: defineCall({
     subject: 'device',

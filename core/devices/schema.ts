@@ -77,12 +77,21 @@ export const syncReport = z.object({
 });
 export type SyncReport = z.output<typeof syncReport>;
 
-export const wearableEvent = z.object({
-  id: field.id,
-  fall: z.boolean().nullish(),
-  batteryPct: batteryPct.nullish(),
-  callCount: count.nullish(),
-});
+const wearableFigures = { batteryPct: batteryPct.nullish(), callCount: count.nullish() };
+
+/** A faulty figure must not silence a fall, so beside one it is left out instead of refusing the event. */
+export function figuresToIgnore(event: unknown): string[] {
+  const fields = event as Record<string, unknown> | null;
+  if (fields?.fall !== true) return [];
+  return Object.entries(wearableFigures).flatMap(([name, figure]) =>
+    figure.safeParse(fields[name]).success ? [] : name,
+  );
+}
+
+export const wearableEvent = z.preprocess(
+  (event) => figuresToIgnore(event).reduce((rest, name) => ({ ...(rest as object), [name]: null }), event),
+  z.object({ id: field.id, fall: z.boolean().nullish(), ...wearableFigures }),
+);
 export type WearableEvent = z.output<typeof wearableEvent>;
 
 export type ActivityFacts =

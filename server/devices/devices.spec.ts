@@ -242,6 +242,14 @@ describe('a wearable', () => {
     }
   });
 
+  it('raises a fall that comes with a faulty figure, and is told which was left out', async () => {
+    const { admin, patient, alerts } = await home();
+    const { report } = await addWearable(admin, patient);
+    expect(await report({ fall: true, batteryPct: 255, callCount: 4 })).toEqual({ ignored: ['batteryPct'] });
+    expect(await alerts('fall')).toHaveLength(1);
+    expect(await admin.list('listDevices')).toMatchObject([{ batteryPct: null, callCount: 4 }]);
+  });
+
   it('cannot be made to act by staff outside the demo', async () => {
     const { admin, patient } = await home();
     const { device } = await addWearable(admin, patient);

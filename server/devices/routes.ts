@@ -1,7 +1,7 @@
 import { calls } from '../../core/api/calls';
 import { Refusal } from '../../core/api/refusal';
 import { isCurrentReport, isPaired, reportsLowBattery } from '../../core/devices/rules';
-import type { Device } from '../../core/devices/schema';
+import { figuresToIgnore, type Device } from '../../core/devices/schema';
 import { notFound } from '../access/gate';
 import { endTokens, issueToken } from '../access/tokens';
 import { claimKeys, findRecord } from '../database/queries';
@@ -57,7 +57,10 @@ export const deviceRoutes: Route[] = [
     return { secret: await issueToken(write, 'wearable', device.id, device.facilityId) };
   }),
 
-  onWrite(calls.postDeviceEvent, ({ actor, body, write }) => receiveEvent(write, actor.device, body, actor.facility)),
+  onWrite(calls.postDeviceEvent, async ({ actor, body, write, request }) => {
+    await receiveEvent(write, actor.device, body, actor.facility);
+    return { ignored: figuresToIgnore(request.body) };
+  }),
 
   onRequest(calls.listDeviceActivity, async ({ subject, db }) => wholeList(await recentActivity(db, subject.id))),
 
