@@ -30,6 +30,7 @@ const LATEST_CLOCK_NUMBER = 59;
 const MINERALS = new Set(cues.minerals);
 const JOINING = new Set(cues.joining);
 const BEFORE_A_PURPOSE = new Set(cues.beforeAPurpose);
+const AFTER_A_BRAND = new Set(cues.afterABrand);
 const AFTER_A_COUNT = new Set(cues.afterACount);
 
 function readWords(text: string): ReadWord[] {
@@ -69,6 +70,14 @@ function isHarmless(words: ReadWord[], at: number): boolean {
   return isNumber(text);
 }
 
+/** Makers reuse a brand for other formulas, as in Niferex Forte. "Extra Strength" and "max 4 a day" keep the formula. */
+function marksAVariant(words: ReadWord[], at: number): boolean {
+  const { text, after } = words[at] as ReadWord;
+  const next = words[at + 1]?.text ?? '';
+  const isAboutAmount = next === 'strength' || (text.startsWith('max') && isNumber(next));
+  return AFTER_A_BRAND.has(text) && after !== 'comma' && !isAboutAmount;
+}
+
 const holds = (classId: string, terms: Term[]): boolean =>
   terms.some(({ ingredients }) => ingredients.some((name) => lineageOf(name).includes(classId)));
 
@@ -76,6 +85,7 @@ function findNames(words: ReadWord[], side: Side): { terms: Term[]; unknownWords
   const items: Term[][] = [[]];
   const unknownWords: string[] = [];
   let saysNoAllergy = false;
+  let followsABrand = false;
   let symptomsExpected = side === 'allergen';
 
   for (let at = 0; at < words.length;) {
@@ -85,7 +95,9 @@ function findNames(words: ReadWord[], side: Side): { terms: Term[]; unknownWords
     const { term, length } = phraseAt(words, at);
     symptomsExpected ||= BEFORE_A_PURPOSE.has(word.text);
     saysNoAllergy ||= term?.kind === 'noAllergy' && side === 'allergen';
-    if (term ? term.kind === 'symptom' && !symptomsExpected : !isHarmless(words, at)) unknownWords.push(word.text);
+    const isUnknown = term ? term.kind === 'symptom' && !symptomsExpected : !isHarmless(words, at);
+    if (isUnknown || (followsABrand && marksAVariant(words, at))) unknownWords.push(word.text);
+    followsABrand = term ? term.isBrand : followsABrand && isNumber(word.text);
 
     if (length > 1 || !onlyDescribes(word.text, words[at - 1]?.text ?? '', item.length > 0, side)) {
       const otherReadings = word.sounds.slice(1).flatMap((sound) => termSounding(sound) ?? []);
