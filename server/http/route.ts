@@ -69,8 +69,8 @@ async function passGate(
 
 type Answer<C extends Call> = Promise<'answer' extends keyof C ? AnswerOf<C> : unknown>;
 
-/** Passes JSON text off as the answer that it spells; it is sent as it is. */
-export const serialised = <Spelled>(json: string): Spelled => Buffer.from(json) as Spelled;
+/** Passes JSON off as the answer that it spells; it is sent as it is. */
+export const serialised = <Spelled>(json: Buffer): Spelled => json as Spelled;
 
 /** A handler outside any transaction: a read, or work such as hashing and mail that then calls `services.commit`. */
 export const onRequest = <C extends Call>(

@@ -1,17 +1,18 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { QueryOf } from '../../core/api/call';
 import type { calls } from '../../core/api/calls';
 import type { Reading } from '../../core/vitals/schema';
-import { METRICS } from '../../core/vitals/units';
+import { METRICS, type Metric } from '../../core/vitals/units';
 import { isPostgres } from '../database/queries';
-import type { Database } from '../database/schema';
+import type { Database, Tables } from '../database/schema';
 import { cursorOf, newestFirst } from '../http/paging';
 import { readingsOf } from './queries';
 
 const PAGE_SIZE = 1000;
 const pages = newestFirst('takenAt', PAGE_SIZE);
 
-/** The time and the id come first, so that rows sort as text. */
+type JsonRows = SelectQueryBuilder<Tables, 'reading', { takenAt: string; id: string; json: string }>;
+
 const FIELDS = Object.keys({
   takenAt: true,
   id: true,
@@ -35,27 +36,48 @@ const FIELDS = Object.keys({
 
 const pairs = (flag: string): string =>
   FIELDS.map((field) => `'${field}', ${field === 'timeUncertain' ? flag : `"${field}"`}`).join();
-const POSTGRES_ROW = sql.raw<string>(`json_build_object(${pairs('"timeUncertain" = 1')})::text`).as('json');
-const SQLITE_ROW = sql.raw<string>(`json_object(${pairs(`json(iif("timeUncertain", 'true', 'false'))`)})`).as('json');
+const POSTGRES = {
+  row: sql.raw<string>(`json_build_object(${pairs('"timeUncertain" = 1')})::text`).as('json'),
+  rows: sql<Buffer | null>`convert_to(string_agg("json", ','), 'UTF8')`.as('rows'),
+};
+const SQLITE = {
+  row: sql.raw<string>(`json_object(${pairs(`json(iif("timeUncertain", 'true', 'false'))`)})`).as('json'),
+  rows: sql<Buffer | null>`cast(string_agg("json", ',') as blob)`.as('rows'),
+};
+const COUNT = sql<number>`cast(count(*) as integer)`.as('count');
 
-/** A page as JSON text. The database writes each row, which is faster than building objects and serialising them. */
+/** Quotes inside a value are escaped, so this stands only where a row begins. */
+const ROW_START = `{"${FIELDS[0]}"`;
+
+/** A page as JSON. The database writes its bytes, which takes half the time of passing each row through JavaScript. */
 export async function readingsPageJson(
   db: Database,
   patientId: string,
   { metric, from, to, after }: QueryOf<typeof calls.listReadings>,
-): Promise<string> {
-  const rows: string[] = [];
-  // One query per metric follows the index, where one over all three would sort the patient's whole history.
-  for (const each of metric ? [metric] : METRICS) {
-    let query = readingsOf(db, patientId, each)
-      .clearSelect()
-      .select(isPostgres(db) ? POSTGRES_ROW : SQLITE_ROW);
+): Promise<Buffer> {
+  const dialect = isPostgres(db) ? POSTGRES : SQLITE;
+
+  function pageOf(each: Metric): JsonRows {
+    let query = readingsOf(db, patientId, each).clearSelect().select(['takenAt', 'id', dialect.row]);
     if (from) query = query.where('takenAt', '>=', from);
     if (to) query = query.where('takenAt', '<', to);
-    for (const { json } of await pages.select(query, after).execute()) rows.push(json);
+    return pages.select(query, after);
   }
-  if (!metric) rows.sort().reverse();
-  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  const next = last ? cursorOf<'takenAt'>(JSON.parse(last), 'takenAt') : null;
-  return `{"items":[${rows.slice(0, PAGE_SIZE).join()}],"next":${JSON.stringify(next)}}`;
+
+  // One query per metric follows the index, where one over all three would sort the patient's whole history.
+  function pageOfAll(): JsonRows {
+    const each = METRICS.map((name) => db.selectFrom(pageOf(name).as('reading')).selectAll());
+    const all = each.reduce((earlier, next) => earlier.unionAll(next));
+    return pages.select(db.selectFrom(all.as('reading')).selectAll(), undefined) as JsonRows;
+  }
+
+  const page = metric ? pageOf(metric) : pageOfAll();
+  const { rows, count } = await db.selectFrom(page.as('page')).select([dialect.rows, COUNT]).executeTakeFirstOrThrow();
+  let items = rows ?? Buffer.alloc(0);
+  let next: string | null = null;
+  if (count > PAGE_SIZE) {
+    items = items.subarray(0, items.lastIndexOf(`,${ROW_START}`));
+    next = cursorOf<'takenAt'>(JSON.parse(items.subarray(items.lastIndexOf(ROW_START)).toString()), 'takenAt');
+  }
+  return Buffer.concat([Buffer.from('{"items":['), items, Buffer.from(`],"next":${JSON.stringify(next)}}`)]);
 }

@@ -83,6 +83,7 @@ it('pages through equal times and mixed metrics with none lost or repeated', asy
   const items = Array.from({ length: 2100 }, (_, n) =>
     admin.reading(patient, 100, {
       takenAt: new Date(start - (n % 7) * HOUR).toISOString(),
+      note: '},{"takenAt": "x"},{',
       ...(n % 3 ? {} : { metric: 'bp', unit: 'mmHg', value2: 70 }),
     }),
   );
@@ -95,6 +96,8 @@ it('pages through equal times and mixed metrics with none lost or repeated', asy
       .sort()
       .reverse(),
   );
+  const glucose = await admin.list('listReadings', { id: patient.id, query: { metric: 'glucose' } });
+  expect(glucose).toEqual(listed.filter(({ metric }) => metric === 'glucose'));
 });
 
 it('lists a reading exactly as it was stored, whatever its note holds', async () => {
