@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { DoseMark, Medication } from '../../core/medicines/schema';
+import { order as simulatedOrder } from '../../scripts/simulation/records';
 
 let made = 0;
 
@@ -7,35 +8,15 @@ let made = 0;
 export function anOrder(fields: Partial<Medication> = {}): Medication {
   const id = fields.id ?? `order-${(made += 1)}`;
   const enteredAt = fields.enteredAt ?? '2020-01-01T00:00:00.000Z';
-  return {
-    id,
-    patientId: 'patient',
-    seriesId: id,
-    rxcui: null,
-    name: 'metformin',
+  const owners = { id, seriesId: id, patientId: 'patient', enteredBy: 'staff' };
+  return simulatedOrder('metformin', ['08:00'], {
+    ...owners,
     dose: '500 mg',
-    times: ['08:00'],
-    weekdays: null,
-    asNeeded: null,
     startDate: '2020-01-01',
-    endDate: null,
     dueFrom: enteredAt,
-    owedAt: null,
-    precautions: '',
-    replacesId: null,
-    allergyVerdict: 'clear',
-    conflictIds: [],
-    overriddenIds: [],
-    overrideReason: null,
-    overriddenBy: null,
-    overriddenAt: null,
-    enteredBy: 'staff',
     enteredAt,
-    stoppedAt: null,
-    stoppedBy: null,
-    stopReason: null,
     ...fields,
-  };
+  });
 }
 
 export const aMark = (order: Medication, dueAt: string, fields: Partial<DoseMark> = {}): DoseMark => ({
