@@ -1,15 +1,28 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Alert } from '../../core/alerts/schema';
 import { kindAndRoom, kindOf } from '../../core/alerts/wording';
-import type { Instant } from '../../core/time/instants';
+import { SECOND, type Instant } from '../../core/time/instants';
 import { SHADOW } from '../../lib/theme/tokens';
 import { useWording } from '../../lib/wording';
 import { attempt, Button, Text } from '../kit';
 import { acknowledge } from './AlertParts';
 
+const SETTLES_AFTER = SECOND;
+
+/** False just after a card has appeared or moved, when a tap was aimed at whatever stood there before. */
+function useHasSettled(spot: string): boolean {
+  const [settled, setSettled] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(spot), SETTLES_AFTER);
+    return () => clearTimeout(timer);
+  }, [spot]);
+  return settled === spot;
+}
+
 /** Readable from across a corridor. */
-export function StationAlert({ alert, now }: { alert: Alert; now: Instant }): ReactNode {
+export function StationAlert({ alert, index, now }: { alert: Alert; index: number; now: Instant }): ReactNode {
+  const hasSettled = useHasSettled(`${alert.id} ${index}`);
   const wording = useWording();
   const { t, moment, age } = wording;
   const { urgent, room, createdAt } = alert;
@@ -37,6 +50,7 @@ export function StationAlert({ alert, now }: { alert: Alert; now: Instant }): Re
         variant={urgent ? 'soft' : 'primary'}
         label={t('alerts.acknowledge')}
         spokenLabel={t('alerts.acknowledgeThis', { alert: kindAndRoom(alert, wording) })}
+        disabled={!hasSettled}
         onPress={() => attempt(() => acknowledge(alert))}
       />
     </View>

@@ -117,7 +117,7 @@ export function StationScreen(): ReactNode {
       <List
         data={open}
         extraData={now}
-        renderItem={({ item }) => <StationAlert alert={item} now={now} />}
+        renderItem={({ item, index }) => <StationAlert alert={item} index={index} now={now} />}
         ListHeaderComponent={troubles}
         ListEmptyComponent={disconnected ? null : <Loaded query={alerts}>{() => allClear}</Loaded>}
       />

@@ -54,6 +54,23 @@ it('swaps an admin for a station that shows rooms, sounds until acknowledged, an
   await field(page, /Email/).waitFor();
 });
 
+it('does not let a double tap acknowledge the alert that moves up', async () => {
+  const { admin, patient } = await staffedHome(server);
+  await wearableFall(admin, patient);
+  await wearableFall(admin, await admin.addPatient({ name: 'Other Resident', room: '7' }));
+  const page = await openApp(server, await addStation(admin), { viewport: TABLET });
+  const first = button(page, /^Acknowledge/).first();
+  await first.click({ trial: true });
+  const spot = (await first.boundingBox())!;
+  await first.click();
+  await expect.poll(() => button(page, /^Acknowledge/).count(), { interval: 10 }).toBe(1);
+  await page.mouse.click(spot.x + spot.width / 2, spot.y + spot.height / 2);
+  await first.click({ trial: true });
+  await expect
+    .poll(async () => (await admin.alerts()).map(({ status }) => status).sort())
+    .toEqual(['acknowledged', 'open']);
+});
+
 it('asks for a tap where the browser withholds sound, and is loud when disconnected', async () => {
   const station = await addStation(await server.newFacility());
   const prepare = (opened: Page) => Promise.all([withSpeaker(opened), opened.clock.install()]);
