@@ -6,6 +6,9 @@ import { useAllergies } from './useAllergies';
 
 const BRIEF_LENGTH = 28;
 
+const briefly = (allergens: string[]): string[] =>
+  allergens.filter((_name, at) => at === 0 || allergens.slice(0, at + 1).join('').length <= BRIEF_LENGTH);
+
 interface AllergySummaryProps {
   patient: Patient;
   /** For a header that does not scroll: the gravest allergens that fit, and how many more there are. */
@@ -17,7 +20,7 @@ export function AllergySummary({ patient, brief }: AllergySummaryProps): ReactNo
   const { data: allergies, status } = useAllergies(patient.id);
   if (allergies.length > 0) {
     const all = allergies.map(({ allergen }) => allergen);
-    const shown = all.filter((_name, at) => !brief || at === 0 || all.slice(0, at + 1).join('').length <= BRIEF_LENGTH);
+    const shown = brief ? briefly(all) : all;
     const names = shown.join(', ');
     const more = all.length - shown.length;
     return (
@@ -33,4 +36,10 @@ export function AllergySummary({ patient, brief }: AllergySummaryProps): ReactNo
   ) : (
     <Tag tone="low" label={t('allergies.noneRecorded')} />
   );
+}
+
+/** The whole list, below a header whose brief one leaves some out. */
+export function AllergiesInFull({ patient }: { patient: Patient }): ReactNode {
+  const all = useAllergies(patient.id).data.map(({ allergen }) => allergen);
+  return briefly(all).length < all.length && <AllergySummary patient={patient} />;
 }

@@ -7,6 +7,7 @@ import { useChart, useRecords, useRecordsOf } from '../../lib/cache';
 import { useNow } from '../../lib/clock';
 import { useToday } from '../../lib/today';
 import { useWording } from '../../lib/wording';
+import { AllergiesInFull } from '../allergies/AllergySummary';
 import { Loaded, ScrollBody, Stepper } from '../kit';
 import { AssignedPlans } from './AssignedPlans';
 import { IntakeChart } from './IntakeChart';
@@ -33,6 +34,7 @@ export function DietTab({ patient }: { patient: Patient }): ReactNode {
     <Loaded<unknown> query={[plans, assignments].find(({ status }) => status !== 'ready') ?? chart}>
       {() => (
         <ScrollBody>
+          <AllergiesInFull patient={patient} />
           <Stepper
             span="day"
             shown={day(date, now)}
