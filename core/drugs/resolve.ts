@@ -31,6 +31,8 @@ const MINERALS = new Set(cues.minerals);
 const JOINING = new Set(cues.joining);
 const BEFORE_A_PURPOSE = new Set(cues.beforeAPurpose);
 const AFTER_A_BRAND = new Set(cues.afterABrand);
+const WITHIN_A_BRAND = new Set(cues.withinABrand);
+const AFTER_AN_AMOUNT = new Set(cues.afterAnAmount);
 const AFTER_A_COUNT = new Set(cues.afterACount);
 
 function readWords(text: string): ReadWord[] {
@@ -70,13 +72,17 @@ function isHarmless(words: ReadWord[], at: number): boolean {
   return isNumber(text);
 }
 
-/** Makers reuse a brand for other formulas, as in Niferex Forte. "Extra Strength" and "max 4 a day" keep the formula. */
-function marksAVariant(words: ReadWord[], at: number): boolean {
-  const { text, after } = words[at] as ReadWord;
-  const next = words[at + 1]?.text ?? '';
-  const isAboutAmount = next === 'strength' || (text.startsWith('max') && isNumber(next));
-  return AFTER_A_BRAND.has(text) && after !== 'comma' && !isAboutAmount;
+/** "Extra Strength", "max 4 a day" and "10 night" say how much and when. */
+function isAboutDosing(words: ReadWord[], at: number): boolean {
+  const [previous = '', text = '', next = ''] = [at - 1, at, at + 1].map((index) => words[index]?.text);
+  if (text === 'night' && (isNumber(previous) || previous === 'mg')) return true;
+  if (text.startsWith('max') && (isNumber(next) || next === 'daily')) return true;
+  return text !== 'forte' && AFTER_AN_AMOUNT.has(next);
 }
+
+/** Makers reuse a brand for other formulas, as in Niferex Forte. */
+const marksAVariant = (words: ReadWord[], at: number): boolean =>
+  AFTER_A_BRAND.has(words[at]?.text ?? '') && words[at]?.after !== 'comma' && !isAboutDosing(words, at);
 
 const holds = (classId: string, terms: Term[]): boolean =>
   terms.some(({ ingredients }) => ingredients.some((name) => lineageOf(name).includes(classId)));
@@ -97,7 +103,7 @@ function findNames(words: ReadWord[], side: Side): { terms: Term[]; unknownWords
     saysNoAllergy ||= term?.kind === 'noAllergy' && side === 'allergen';
     const isUnknown = term ? term.kind === 'symptom' && !symptomsExpected : !isHarmless(words, at);
     if (isUnknown || (followsABrand && marksAVariant(words, at))) unknownWords.push(word.text);
-    followsABrand = term ? term.isBrand : followsABrand && isNumber(word.text);
+    followsABrand = term?.isBrand || (followsABrand && (isNumber(word.text) || WITHIN_A_BRAND.has(word.text)));
 
     if (length > 1 || !onlyDescribes(word.text, words[at - 1]?.text ?? '', item.length > 0, side)) {
       const otherReadings = word.sounds.slice(1).flatMap((sound) => termSounding(sound) ?? []);
