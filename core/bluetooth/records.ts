@@ -60,18 +60,21 @@ export function withoutFalseHigh(records: MeterRecord[]): MeterRecord[] {
 
 export const lacksContext = (record: MeterRecord): boolean => record.contextFollows && record.context === null;
 
-/** The numbers that follow a gap, which is either a lost record or a number that the meter skipped. */
-export function numbersAfterGaps(records: MeterRecord[], from: number | null): number[] {
-  const numbers = records.map(({ sequence }) => sequence);
-  return numbers.filter((number, index) => number > (numbers[index - 1] ?? from ?? -1) + 1);
+/** The numbers on either side of missing ones, which were either lost on the way or skipped by the meter. */
+export type Gap = [before: number, after: number];
+
+export function gapsIn(records: MeterRecord[], from: number | null): Gap[] {
+  return records
+    .map(({ sequence }, index): Gap => [records[index - 1]?.sequence ?? from ?? -1, sequence])
+    .filter(([before, after]) => after > before + 1);
 }
 
 /**
  * What a broken transfer may keep. A record cut off from its context could be a ketone test, and the checkpoint
  * would pass a lost one for good, so both must be asked for again.
  */
-export function wholeRecords(records: MeterRecord[], afterGaps: ReadonlySet<number>): MeterRecord[] {
-  const end = records.findIndex((record) => lacksContext(record) || afterGaps.has(record.sequence));
+export function wholeRecords(records: MeterRecord[], gap: Gap | undefined): MeterRecord[] {
+  const end = records.findIndex((record) => lacksContext(record) || record.sequence === gap?.[1]);
   return end === -1 ? records : records.slice(0, end);
 }
 

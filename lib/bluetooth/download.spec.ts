@@ -66,6 +66,28 @@ describe('asking for records', () => {
     expect(rig.values()).toEqual([101, 103, 105, 107, 109, 111]);
   });
 
+  it('reads a meter that starts at 1, cannot count, and hangs up after each transfer', async () => {
+    const rig = new SyncRig({ records: bloodTests(5).slice(1), requests: 'no_count', dropsAfter: Array(20).fill(10) });
+    await rig.sync();
+    expect(rig.values()).toEqual([101, 102, 103, 104]);
+  });
+
+  it('gets through a meter that starts at 1 and allows one short connection a sync', async () => {
+    const rig = new SyncRig({ records: bloodTests(9).slice(1), dropsAfter: Array(20).fill(11) });
+    for (let sync = 0; sync < 3; sync++) {
+      rig.meter.profile.failedConnections = 3;
+      await rig.sync().catch((error) => expect(error.problem).toBe('link_lost'));
+    }
+    expect(rig.values()).toEqual([101, 102, 103, 104, 105, 106, 107, 108]);
+  });
+
+  it('does not take a record lost beside a skipped number for part of that gap', async () => {
+    const records = bloodTests(10).filter((_, sequence) => sequence !== 1 && sequence !== 4);
+    const rig = new SyncRig({ records, dropsAfter: [11, 9], losesRecords: [-1, 3] });
+    await rig.sync();
+    expect(rig.values()).toEqual([100, 102, 103, 105, 106, 107, 108, 109]);
+  });
+
   it('reads a record that the meter repeats once', async () => {
     const rig = new SyncRig({ records: [...bloodTests(2), ...bloodTests(3)] });
     await rig.sync();

@@ -4,9 +4,9 @@ import type { MeterClock } from '../../core/bluetooth/meterTime';
 import { decodeDateTime } from '../../core/bluetooth/packet';
 import {
   checkpointAfter,
+  gapsIn,
   lacksContext,
   mergeRecords,
-  numbersAfterGaps,
   recordsAfter,
   wholeRecords,
   type MeterRecord,
@@ -83,7 +83,6 @@ async function fetchWhole(channel: RecordChannel, from: number | null, renumbers
   if (first.failure || first.unasked || !(first.short || split)) return first;
   const second = await channel.fetch(split && !first.short ? split.sequence : from);
   const failure = hasProblem(second.failure, 'refused') ? null : second.failure;
-  if (failure && first.short) return second;
   return { ...first, records: mergeRecords(first.records, second.records, renumbers), failure };
 }
 
@@ -95,9 +94,9 @@ async function receive(
   channel: RecordChannel,
   download: Download,
   cursor: Checkpoint | null,
-  seenGaps: Set<number>,
+  seenGaps: Set<string>,
 ): Promise<void> {
-  const { renumbers } = download.identity;
+  const { hwId, renumbers } = download.identity;
   const from = renumbers ? null : (cursor?.sequence ?? null);
   let transfer = await fetchWhole(channel, from, renumbers);
   const lostItsPlace = transfer.failure
@@ -110,9 +109,9 @@ async function receive(
   if (transfer.failure) {
     // A renumbering meter may send its newest record first, so a part of its memory marks no place to resume from.
     if (newer && !renumbers) {
-      const newGaps = new Set(numbersAfterGaps(newer, from).filter((number) => !seenGaps.has(number)));
-      download.records = download.records.concat(wholeRecords(newer, newGaps));
-      for (const number of newGaps) seenGaps.add(number);
+      const newGaps = gapsIn(newer, from).filter((gap) => !seenGaps.has(`${hwId} ${gap}`));
+      download.records = download.records.concat(wholeRecords(newer, newGaps[0]));
+      for (const gap of newGaps) seenGaps.add(`${hwId} ${gap}`);
     }
     throw transfer.failure;
   }
@@ -120,11 +119,15 @@ async function receive(
   download.records = download.records.concat(newer ?? transfer.records);
 }
 
+/** Outlives a sync, since some meters allow only one connection each time they wake. */
+const gapsSeenBy = new WeakMap<Radio, Set<string>>();
+
 /** Reads a meter's new records, reconnecting and resuming where the link drops. It only ever copies. */
 export async function downloadMeter(radio: Radio, advert: Advert, options: DownloadOptions): Promise<Download> {
   const { expected, now, signal, onProgress } = options;
   let partial = null as Download | null;
-  const seenGaps = new Set<number>();
+  const seenGaps = gapsSeenBy.get(radio) ?? new Set<string>();
+  gapsSeenBy.set(radio, seenGaps);
 
   async function attempt(link: Link): Promise<Download> {
     const identity = await readIdentity(link, advert);

@@ -1,7 +1,7 @@
 import { GATT, type Characteristic } from '../../core/bluetooth/gatt';
 import { decodeContext, decodeGlucose, type GlucoseContext, type GlucoseRecord } from '../../core/bluetooth/glucose';
 import { decodeRecordAnswer, OUTCOME, recordRequest } from '../../core/bluetooth/recordAccess';
-import { assembleRecords, numbersAfterGaps, withoutFalseHigh, type MeterRecord } from '../../core/bluetooth/records';
+import { assembleRecords, gapsIn, withoutFalseHigh, type MeterRecord } from '../../core/bluetooth/records';
 import { SECOND } from '../../core/time/instants';
 import { hasProblem, RadioError, type Link, type Stop } from './radio';
 import { listenFor, PATIENCE, retrying } from './waiting';
@@ -93,7 +93,7 @@ export class RecordChannel {
     return {
       records,
       malformed,
-      short: count ? sent.length + malformed < count : numbersAfterGaps(records, from).length > 0,
+      short: count ? sent.length + malformed < count : gapsIn(records, from).length > 0,
       unasked,
       failure,
     };
