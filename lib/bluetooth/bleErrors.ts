@@ -1,7 +1,8 @@
+import { Platform } from 'react-native';
 import { BleAndroidErrorCode, BleATTErrorCode, BleErrorCode, type BleError } from 'react-native-ble-plx';
 import { RadioError, type RadioProblem } from './radio';
 
-/** CoreBluetooth's `peerRemovedPairingInformation`, which the library passes on without a name. */
+/** CoreBluetooth's `peerRemovedPairingInformation`, which the library passes on without a name, as either kind of code. */
 const IOS_PEER_REMOVED_BOND: number = 14;
 
 const ATT_NEEDS_BOND = [
@@ -24,7 +25,10 @@ const PROBLEM_OF_CODE: Partial<Record<BleErrorCode, RadioProblem>> = {
 };
 
 function problemOf({ errorCode, attErrorCode, androidErrorCode, iosErrorCode }: BleError): RadioProblem {
-  if (iosErrorCode === IOS_PEER_REMOVED_BOND) return 'bond_lost';
+  const endsTheLink =
+    errorCode === BleErrorCode.DeviceConnectionFailed || errorCode === BleErrorCode.DeviceDisconnected;
+  const iosCode = iosErrorCode ?? (Platform.OS === 'ios' && endsTheLink ? attErrorCode : null);
+  if (iosCode === IOS_PEER_REMOVED_BOND) return 'bond_lost';
   // On a disconnection Android puts the link's status in `attErrorCode`, where 8 is a timeout.
   if (errorCode === BleErrorCode.DeviceDisconnected || androidErrorCode === BleAndroidErrorCode.Error)
     return 'link_lost';

@@ -121,7 +121,8 @@ export const phoneRadio: Radio = {
         const { id: address, localName, name, rssi, serviceUUIDs } = device;
         const advertised = (serviceUUIDs ?? []).map((uuid) => uuid.toLowerCase());
         const unpadded = (localName ?? name)?.replaceAll('\0', '').trim() || null;
-        onSeen({ address, name: unpadded, rssi: rssi ?? -100, services: advertised });
+        // iOS gives 127 for a signal that it could not measure.
+        onSeen({ address, name: unpadded, rssi: rssi !== null && rssi < 0 ? rssi : -100, services: advertised });
       })
       .catch(fail);
     return () => void undo(manager().stopDeviceScan());
