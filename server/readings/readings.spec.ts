@@ -78,6 +78,18 @@ it("takes a former caretaker's readings for 24 hours, and shows them nothing", a
   expect(await outcomesOf([former.reading(patient, 120)], former)).toEqual(['refused']);
 });
 
+it('resolves the alert that a weight entered in error caused on the next, and no other', async () => {
+  const weigh = (kg, daysAgo) =>
+    admin.addReading(patient, kg, { metric: 'weight', unit: 'kg', takenAt: server.now(-daysAgo * DAY) });
+  await weigh(70, 4);
+  const wrong = await weigh(74, 3);
+  await weigh(70, 2);
+  const loss = await weigh(67, 1);
+  await admin.call('retractReading', { id: wrong.id, body: { reason: 'Another resident' } });
+  const open = (await admin.alerts()).filter(({ status }) => status === 'open');
+  expect(open.map(({ sourceId }) => sourceId)).toEqual([loss.id]);
+});
+
 it('pages through equal times and mixed metrics with none lost or repeated', async () => {
   const start = Date.parse(server.now());
   const items = Array.from({ length: 2100 }, (_, n) =>

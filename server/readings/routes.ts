@@ -3,12 +3,12 @@ import { accept, Refusal } from '../../core/api/refusal';
 import type { BatchOutcome } from '../../core/vitals/calls';
 import type { Reading } from '../../core/vitals/schema';
 import { summariseGlucose } from '../../core/vitals/statistics';
-import { resolveAlerts } from '../alerts/resolve';
 import { toApiError } from '../http/errors';
 import { idTaken, onChange, type RecordContext } from '../http/recordRoutes';
 import { onRequest, onWrite, serialised, type Route } from '../http/route';
 import { readingsPageJson } from './page';
 import { readingsOf } from './queries';
+import { resolveAlertsOf } from './retraction';
 import { storeReadings, type Receipt } from './store';
 
 /** A row of a batch passes the same schema, gate and rule as a single reading. */
@@ -60,7 +60,7 @@ export const readingRoutes: Route[] = [
   }),
 
   onChange(calls.retractReading, {
-    after: ({ id, patientId }, _, { write }) => resolveAlerts(write, { patientId, sourceId: id }, 'entered_in_error'),
+    after: (reading, _, { write }) => resolveAlertsOf(reading, write),
   }),
 
   onRequest(calls.listReadings, async ({ subject, db, query }) =>
