@@ -5,7 +5,7 @@ import type { DoseMark, Medication } from '../../core/medicines/schema';
 import { describeAmount } from '../../core/medicines/wording';
 import type { PatientRow } from '../../core/patients/schema';
 import { elapsed, MINUTE, type Instant } from '../../core/time/instants';
-import { formatReading } from '../../core/vitals/wording';
+import { formatAge, formatReading } from '../../core/vitals/wording';
 import { useConnection, useCurrentAt } from '../../lib/realtime';
 import { useWording } from '../../lib/wording';
 import { Banner, IconButton, Text } from '../kit';
@@ -70,7 +70,7 @@ export function DoseFacts({ patient, order, lastGiven, now }: DoseFactsProps): R
           <Fact
             label={t('medicines.sheet.latestGlucose')}
             value={glucose ? formatReading(glucose, wording) : t('medicines.sheet.noGlucose')}
-            detail={glucose ? wording.age(glucose.takenAt, now) : undefined}
+            detail={glucose ? formatAge(glucose, now, wording) : undefined}
           />
           <IconButton
             compact

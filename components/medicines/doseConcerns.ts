@@ -10,7 +10,8 @@ import type { PatientRow } from '../../core/patients/schema';
 import { elapsed, HOUR, type Instant } from '../../core/time/instants';
 import { dateIn } from '../../core/time/zones';
 import { breachesOf } from '../../core/vitals/limits';
-import { formatReading } from '../../core/vitals/wording';
+import { isUntimed } from '../../core/vitals/schema';
+import { formatAge, formatReading } from '../../core/vitals/wording';
 
 /** An hour either side of the due time is the usual window for giving a dose. */
 const EARLY = HOUR;
@@ -34,8 +35,10 @@ export function concernsAbout({ patient, records, order, dueAt, at, now }: Situa
   const concerns: Concern[] = [];
   if (openConflicts(order).length > 0) concerns.push({ tone: 'danger', message: t('medicines.concerns.allergy') });
   if (glucose && canCauseLows(order) && breachesOf(glucose, limits).some(({ direction }) => direction === 'low')) {
-    const values = { reading: formatReading(glucose, wording), age: wording.age(glucose.takenAt, now) };
+    const values = { reading: formatReading(glucose, wording), age: formatAge(glucose, now, wording) };
     concerns.push({ tone: 'danger', message: t('medicines.concerns.lowGlucose', values) });
+  } else if (glucose && canCauseLows(order) && isUntimed(glucose)) {
+    concerns.push({ tone: 'warning', message: t('medicines.concerns.untimedGlucose') });
   }
   const close = closeDose({ order, dueAt, at }, records);
   if (close) {

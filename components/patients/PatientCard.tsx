@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { PatientRow } from '../../core/patients/schema';
 import type { Instant } from '../../core/time/instants';
 import { isStale, recheckDueAt, statusOf } from '../../core/vitals/status';
+import { formatAge } from '../../core/vitals/wording';
 import type { ColorName } from '../../lib/theme/tokens';
 import { useWording } from '../../lib/wording';
 import { Card, CountBadge, Icon, IconButton, Tag, Text, type IconName } from '../kit';
@@ -34,7 +35,8 @@ function Remark({ icon, color, text }: { icon: IconName; color: ColorName; text:
 }
 
 function LatestGlucose({ patient, now }: Pick<PatientCardProps, 'patient' | 'now'>): ReactNode {
-  const { t, age } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const reading = patient.latestGlucose;
   if (!reading) return <Text color="muted">{t('patients.noGlucose')}</Text>;
   const stale = isStale(reading, now);
@@ -43,7 +45,7 @@ function LatestGlucose({ patient, now }: Pick<PatientCardProps, 'patient' | 'now
       <ReadingValue reading={reading} size="title" muted={stale} />
       <StatusTag status={statusOf(reading, patient.limits)} metric="glucose" stale={stale} />
       <Text size="caption" color="muted">
-        {age(reading.takenAt, now)}
+        {formatAge(reading, now, wording)}
       </Text>
     </View>
   );

@@ -1,6 +1,6 @@
 import { DAY, elapsed, HOUR, type Instant } from '../time/instants';
 import { breachesOf, type Breach, type Limits } from '../vitals/limits';
-import type { Direction, Reading } from '../vitals/schema';
+import { isUntimed, type Direction, type Reading } from '../vitals/schema';
 import type { AlertDraft } from './schema';
 
 const BACKLOG_AGE = DAY;
@@ -51,7 +51,8 @@ export function alertsForReadings(
   const newestUncertain = readings.findLast(({ timeUncertain }) => timeUncertain);
   const inBacklog = ({ reading }: Finding): boolean =>
     reading.deviceId !== null &&
-    (reading.timeUncertain ? reading !== newestUncertain : elapsed(reading.takenAt, now) > BACKLOG_AGE);
+    reading !== newestUncertain &&
+    (isUntimed(reading) || elapsed(reading.takenAt, now) > BACKLOG_AGE);
 
   const findings = readings.flatMap((reading) =>
     breachesOf(reading, limits, weights).map((breach) => ({ reading, breach })),

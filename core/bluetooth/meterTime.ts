@@ -1,4 +1,4 @@
-import { after, before, DAY, HOUR, MINUTE, type Instant } from '../time/instants';
+import { after, before, DAY, elapsed, HOUR, MINUTE, type Instant } from '../time/instants';
 import { instantAt, zoneOffset } from '../time/zones';
 import { localTimeMs, toLocalTime, type LocalTime } from './packet';
 import type { MeterRecord } from './records';
@@ -6,6 +6,8 @@ import type { MeterRecord } from './records';
 const CLOCK_TOLERANCE = 10 * MINUTE;
 /** An earlier year is a clock that was never set. */
 const EARLIEST_CREDIBLE = '2000';
+/** Drift and a missed change to or from summer time. A larger error may have arisen after a record was made. */
+const SMALL_ERROR = 2 * HOUR;
 
 /** What the meter's clock showed and when. `absent` is a meter that has no way to tell. */
 export type MeterClock = { shows: LocalTime; at: Instant } | 'unreadable' | 'absent';
@@ -20,6 +22,7 @@ export interface SyncMoment {
 export interface RecordTime {
   takenAt: Instant;
   timeUncertain: boolean;
+  timeCorrected: boolean;
 }
 
 export const localTimeAt = (instant: Instant, timeZone: string): LocalTime =>
@@ -51,25 +54,54 @@ function isClockRight(clock: MeterClock, records: readonly MeterRecord[], moment
   return takenAt >= earliest && !isFuture(takenAt, moment.now);
 }
 
-/** When each record was made. None is later than the sync, and those capped there keep their order. */
+/** What a record's own date says of its time; null when that cannot be right. */
+function ownTime(
+  { localTime, timeFault }: MeterRecord,
+  clock: MeterClock,
+  clockDoubted: boolean,
+  moment: SyncMoment,
+): RecordTime | null {
+  if (!localTime) return null;
+  const { now, caughtUpAt } = moment;
+  const atFace = atFaceValue(localTime, moment);
+  const isMoved = clockDoubted && typeof clock === 'object';
+  const takenAt = isMoved ? before(clock.at, msBetween(localTime, clock.shows)) : atFace;
+  const isTooEarly = caughtUpAt !== null && takenAt < before(caughtUpAt, CLOCK_TOLERANCE);
+  if (takenAt < EARLIEST_CREDIBLE || isFuture(takenAt, now) || (clockDoubted && !isMoved && isTooEarly)) return null;
+  const isCredible = Math.abs(elapsed(takenAt, atFace)) <= SMALL_ERROR || (caughtUpAt !== null && !isTooEarly);
+  return {
+    takenAt,
+    timeUncertain: clockDoubted || timeFault,
+    timeCorrected: isMoved && isCredible && !timeFault,
+  };
+}
+
+/**
+ * When each record was made. None is later than the sync, and an older test must not pass for the latest:
+ * one with no usable date, or from before the clock was set back, goes just ahead of the next.
+ */
 export function timeRecords(
   records: readonly MeterRecord[],
   clock: MeterClock,
   moment: SyncMoment,
 ): { clockDoubted: boolean; timed: (MeterRecord & RecordTime)[] } {
   const clockDoubted = !isClockRight(clock, records, moment);
-  const estimate = (time: LocalTime): Instant =>
-    clockDoubted && typeof clock === 'object'
-      ? before(clock.at, msBetween(time, clock.shows))
-      : atFaceValue(time, moment);
-
-  const timed = records.map((record, index) => {
-    const cap = before(moment.now, records.length - 1 - index);
-    const estimated = record.localTime && estimate(record.localTime);
-    if (!estimated || estimated < EARLIEST_CREDIBLE || isFuture(estimated, moment.now)) {
-      return { ...record, takenAt: cap, timeUncertain: true };
+  let next = after(moment.now, 1);
+  const newestFirst = [...records].reverse().map((record) => {
+    const own = ownTime(record, clock, clockDoubted, moment);
+    const latest = before(next, 1);
+    const overlap = own ? elapsed(next, own.takenAt) : 0;
+    let time: RecordTime = own ?? { takenAt: latest, timeUncertain: true, timeCorrected: false };
+    // Past a day, it is as likely the next record that is wrong, and it must not drag every earlier one back.
+    if (overlap > 0 && overlap <= DAY) {
+      time = {
+        ...time,
+        takenAt: latest,
+        ...(overlap > CLOCK_TOLERANCE && { timeUncertain: true, timeCorrected: false }),
+      };
     }
-    return { ...record, takenAt: estimated < cap ? estimated : cap, timeUncertain: clockDoubted || record.timeFault };
+    next = time.takenAt;
+    return { ...record, ...time };
   });
-  return { clockDoubted, timed };
+  return { clockDoubted, timed: newestFirst.reverse() };
 }

@@ -9,7 +9,7 @@ const LARGEST_FIGURE = 2047;
 
 export type MeterReading = Pick<
   Reading,
-  'metric' | 'value1' | 'value2' | 'unit' | 'beyondRange' | 'context' | 'takenAt' | 'timeUncertain'
+  'metric' | 'value1' | 'value2' | 'unit' | 'beyondRange' | 'context' | 'takenAt' | 'timeUncertain' | 'timeCorrected'
 > & { seqKey: string };
 
 function glucoseOf({ deviceError, range, mgdl }: MeterRecord): Pick<Reading, 'value1' | 'beyondRange'> | null {
@@ -32,13 +32,13 @@ export function harvestRecords(records: readonly MeterRecord[], clock: MeterCloc
   const { timed, clockDoubted } = timeRecords(records, clock, moment);
   const harvest: Harvest = { readings: [], controls: 0, ketones: 0, failed: 0, clockDoubted };
   for (const record of timed) {
-    const { seqKey, takenAt, timeUncertain, context } = record;
+    const { seqKey, takenAt, timeUncertain, timeCorrected, context } = record;
     const glucose = glucoseOf(record);
     if (record.controlSolution) harvest.controls++;
     else if (context?.ketone) harvest.ketones++;
     else if (!glucose) harvest.failed++;
     else {
-      const circumstances = { context: context?.context ?? null, takenAt, timeUncertain, seqKey };
+      const circumstances = { context: context?.context ?? null, takenAt, timeUncertain, timeCorrected, seqKey };
       harvest.readings.push({ metric: 'glucose', unit: 'mg/dL', value2: null, ...glucose, ...circumstances });
     }
   }

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '../time/instants';
 import { zoneOffset } from '../time/zones';
 import { breachesOf, type Breach, type Limits } from '../vitals/limits';
-import type { Direction, Reading } from '../vitals/schema';
+import { isUntimed, type Direction, type Reading } from '../vitals/schema';
 
 /** One occasion of measuring, on the facility's clock. */
 export interface Check extends Record<Direction, boolean> {
@@ -23,12 +23,12 @@ export const isPast = (direction: Direction, reading: Reading, limits: Limits): 
 
 /**
  * Readings in time order, reduced to one per occasion, so that a low and its rechecks count once: the first low
- * if there is one, else the first reading. Those from an untrusted clock are left out.
+ * if there is one, else the first reading. Those with no usable time are left out.
  */
 export function checksOf(readings: readonly Reading[], limits: Limits, timeZone: string): Check[] {
   const checks: Check[] = [];
   for (const reading of readings) {
-    if (reading.timeUncertain) continue;
+    if (isUntimed(reading)) continue;
     const epochMs = Date.parse(reading.takenAt);
     const breaches = breachesOf(reading, limits);
     const low = leads('low', breaches);

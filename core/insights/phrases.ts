@@ -2,7 +2,7 @@ import type { Wording } from '../languages/wording';
 import type { Medication } from '../medicines/schema';
 import type { Instant } from '../time/instants';
 import { dateIn } from '../time/zones';
-import type { Reading } from '../vitals/schema';
+import { isUntimed, type Reading } from '../vitals/schema';
 import { formatQuantity, formatReading } from '../vitals/wording';
 
 export const sayGlucose = (mgdl: number, wording: Wording): string => formatQuantity(mgdl, 'glucose', wording);
@@ -16,7 +16,7 @@ export const sayWhen = (at: Instant, wording: Wording): string =>
 
 /** "48 mg/dL on 6 Jan at 08:30". */
 export const sayReading = (reading: Reading, wording: Wording): string =>
-  `${formatReading(reading, wording)} ${reading.timeUncertain ? wording.t('insights.whenUncertain') : sayWhen(reading.takenAt, wording)}`;
+  `${formatReading(reading, wording)} ${isUntimed(reading) ? wording.t('insights.whenUncertain') : sayWhen(reading.takenAt, wording)}`;
 
 export const sayMedicines = (medications: readonly Medication[]): string =>
   [...new Set(medications.map(({ name }) => name))].join(', ');

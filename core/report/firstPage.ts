@@ -9,6 +9,7 @@ import { currentOrders } from '../medicines/orders';
 import type { Medication } from '../medicines/schema';
 import { describeSchedule } from '../medicines/wording';
 import { dateIn } from '../time/zones';
+import { isUntimed } from '../vitals/schema';
 import { latestOf } from '../vitals/status';
 import { METRICS, type Metric } from '../vitals/units';
 import { formatReading } from '../vitals/wording';
@@ -59,7 +60,7 @@ function latestTile(metric: Metric, report: Report, wording: Wording): Markup {
   const latest = latestOf(report.chart.reading, metric);
   const label = t(`vitals.metric.${metric}`);
   if (!latest) return tile(label, '—', t('report.notRecorded'));
-  const when = latest.timeUncertain ? t('insights.records.timeUncertain') : moment(latest.takenAt);
+  const when = isUntimed(latest) ? t('insights.records.timeUncertain') : moment(latest.takenAt);
   return tile(label, flagged(formatReading(latest, wording), latest, report), when);
 }
 

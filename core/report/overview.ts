@@ -3,6 +3,7 @@ import { highestOf, lowestOf } from '../insights/finding';
 import { describeInsight, describeState } from '../insights/wording';
 import type { Wording } from '../languages/wording';
 import { SEVERE_LOW_GLUCOSE, type Limits } from '../vitals/limits';
+import { isUntimed } from '../vitals/schema';
 import { READINGS_FOR_VARIABILITY } from '../vitals/statistics';
 import { figuresOf, formatShares, judgeAll, type Judged } from '../vitals/trend';
 import type { Metric } from '../vitals/units';
@@ -62,7 +63,7 @@ export function overview(report: Report, wording: Wording): Markup {
   const { t } = wording;
   const { limits } = report.patient;
   const glucose = judgeAll(report.records.reading, 'glucose', limits);
-  const timed = glucose.filter(({ reading }) => !reading.timeUncertain);
+  const timed = glucose.filter(({ reading }) => !isUntimed(reading));
   const byClock = { title: t('report.charts.byTimeOfDay'), judged: timed, byTimeOfDay: true, width: CHART_WIDTH.full };
   const overTime = (metric: Metric, width: number): Markup => {
     const judged = judgeAll(report.records.reading, metric, limits);

@@ -42,6 +42,8 @@ export interface Reading {
   takenAt: Instant;
   /** The meter's clock could not be trusted. */
   timeUncertain: boolean;
+  /** An uncertain time that was put right by the clock's measured error, well enough for rules to use it. */
+  timeCorrected: boolean;
   source: 'manual' | 'device' | 'voice';
   deviceId: string | null;
   seqKey: string | null;
@@ -53,6 +55,9 @@ export interface Reading {
 }
 
 export const counts = (record: { retractedAt: Instant | null }): boolean => record.retractedAt === null;
+
+/** Its time is little more than a guess. */
+export const isUntimed = ({ timeUncertain, timeCorrected }: Reading): boolean => timeUncertain && !timeCorrected;
 
 /** Converts to stored units, once, before the values are judged. */
 export const readingInput = z
@@ -67,6 +72,7 @@ export const readingInput = z
     context: z.enum(CONTEXTS).nullable().default(null),
     takenAt: field.instant,
     timeUncertain: z.boolean().default(false),
+    timeCorrected: z.boolean().default(false),
     source: z.enum(['manual', 'device']).default('manual'),
     deviceId: field.id.nullable().default(null),
     seqKey: field.name.nullable().default(null),

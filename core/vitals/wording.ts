@@ -1,6 +1,7 @@
 import type { Wording } from '../languages/wording';
+import type { Instant } from '../time/instants';
 import type { Limits, Measurement } from './limits';
-import { MEASURES, metricOfMeasure } from './schema';
+import { isUntimed, MEASURES, metricOfMeasure, type Reading } from './schema';
 import type { Status } from './status';
 import type { TypedLimits } from './typed';
 import { decimalsOf, fromStored, shownUnit, type Metric } from './units';
@@ -29,6 +30,9 @@ export function formatReading(reading: Shown, wording: Wording): string {
   const value = formatReadingValue(reading, wording);
   return reading.beyondRange ? value : `${value} ${shownUnit(reading.metric, wording.facility)}`;
 }
+
+export const formatAge = (reading: Reading, now: Instant, { t, age }: Wording): string =>
+  isUntimed(reading) ? t('vitals.ageUnknown') : age(reading.takenAt, now);
 
 export function formatStatus({ level, urgent }: Status, metric: Metric, { t }: Wording): string {
   if (level === 'unjudged') return t('vitals.weightStatus.unjudged');

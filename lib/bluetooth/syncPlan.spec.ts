@@ -77,13 +77,38 @@ describe("a record's time", () => {
   const ago = (...minutes: number[]) => tests(...minutes.map((each) => ({ baseTime: localAgo(each) })));
 
   it('includes the offset, which carries over to records that omit it', async () => {
-    const records = tests({ offsetMinutes: 120 }, {}, { offsetMinutes: -60 }, {});
+    const records = tests({ offsetMinutes: -60 }, {}, { offsetMinutes: 120 }, {});
     expect(await timesOf({ records, clock: 'in_glucose_service' })).toEqual([
-      [180, false],
-      [179, false],
-      [358, false],
-      [357, false],
+      [360, false],
+      [359, false],
+      [178, false],
+      [177, false],
     ]);
+  });
+
+  it.each([
+    ['reset by a year', { records: ago(900, 365 * 1440 + 2), clockAheadMinutes: -365 * 1440 }],
+    ['set back by an hour', { records: ago(40, 90) }],
+    ['a few minutes fast', { records: ago(-3, -4), clockAheadMinutes: 4 }],
+  ])('keeps the last test the latest when the clock was %s', async (_, profile) => {
+    const [older, newer] = (await new SyncRig(profile).sync()).readings;
+    expect(older!.takenAt < newer!.takenAt && newer!.takenAt <= NOW).toBe(true);
+  });
+
+  it.each([
+    [15, true],
+    [-60, true],
+    [17 * 1440, false],
+  ])('with the clock %i minutes ahead at a first sync, is fit for rules: %s', async (ahead, timeCorrected) => {
+    const { readings } = await new SyncRig({ records: ago(90 - ahead), clockAheadMinutes: ahead }).sync();
+    expect(readings).toMatchObject([{ timeUncertain: true, timeCorrected }]);
+  });
+
+  it('is that of the sync when an unset clock dates a new test before the last sync', async () => {
+    const rig = new SyncRig({ records: [], clock: 'unset' });
+    await rig.sync();
+    rig.meter.profile.records = tests({ baseTime: '2015-01-01T00:05:00' });
+    expect((await rig.sync()).readings).toMatchObject([{ takenAt: NOW, timeUncertain: true, timeCorrected: false }]);
   });
 
   it('is trusted from a clock that is a few minutes fast, but never later than the sync', async () => {

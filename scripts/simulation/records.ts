@@ -31,6 +31,7 @@ export const reading = (takenAt: Instant, value1: number, fields: Partial<Readin
   context: null,
   takenAt,
   timeUncertain: false,
+  timeCorrected: false,
   source: 'manual',
   deviceId: null,
   seqKey: null,

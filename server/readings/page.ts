@@ -7,6 +7,7 @@ import { isPostgres } from '../database/queries';
 import type { Database, Tables } from '../database/schema';
 import { cursorOf, newestFirst } from '../http/paging';
 import { readingsOf } from './queries';
+import { readingTables } from './tables';
 
 const PAGE_SIZE = 1000;
 const pages = newestFirst('takenAt', PAGE_SIZE);
@@ -24,6 +25,7 @@ const FIELDS = Object.keys({
   beyondRange: true,
   context: true,
   timeUncertain: true,
+  timeCorrected: true,
   source: true,
   deviceId: true,
   seqKey: true,
@@ -34,14 +36,16 @@ const FIELDS = Object.keys({
   retractionReason: true,
 } satisfies Record<keyof Reading, true>);
 
-const pairs = (flag: string): string =>
-  FIELDS.map((field) => `'${field}', ${field === 'timeUncertain' ? flag : `"${field}"`}`).join();
+const pairs = (asBoolean: (column: string) => string): string =>
+  FIELDS.map(
+    (field) => `'${field}', ${readingTables.booleans?.includes(field) ? asBoolean(`"${field}"`) : `"${field}"`}`,
+  ).join();
 const POSTGRES = {
-  row: sql.raw<string>(`json_build_object(${pairs('"timeUncertain" = 1')})::text`).as('json'),
+  row: sql.raw<string>(`json_build_object(${pairs((flag) => `${flag} = 1`)})::text`).as('json'),
   rows: sql<Buffer | null>`convert_to(string_agg("json", ','), 'UTF8')`.as('rows'),
 };
 const SQLITE = {
-  row: sql.raw<string>(`json_object(${pairs(`json(iif("timeUncertain", 'true', 'false'))`)})`).as('json'),
+  row: sql.raw<string>(`json_object(${pairs((flag) => `iif(${flag}, json('true'), json('false'))`)})`).as('json'),
   rows: sql<Buffer | null>`cast(string_agg("json", ',') as blob)`.as('rows'),
 };
 const COUNT = sql<number>`cast(count(*) as integer)`.as('count');

@@ -11,7 +11,7 @@ import {
 } from '../database/columns';
 
 export const readingTables: TableSet = {
-  booleans: ['timeUncertain'],
+  booleans: ['timeUncertain', 'timeCorrected'],
   create: (db) =>
     createTable(
       db,
@@ -27,6 +27,7 @@ export const readingTables: TableSet = {
         context: TEXT_OR_NULL,
         takenAt: TEXT,
         timeUncertain: INTEGER,
+        timeCorrected: INTEGER,
         source: TEXT,
         deviceId: TEXT_OR_NULL,
         seqKey: TEXT_OR_NULL,

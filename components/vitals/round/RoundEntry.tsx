@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PatientRow } from '../../../core/patients/schema';
 import { latestOf } from '../../../core/vitals/status';
-import { formatReading } from '../../../core/vitals/wording';
+import { formatAge, formatReading } from '../../../core/vitals/wording';
 import { useChart } from '../../../lib/cache';
 import { useNow } from '../../../lib/clock';
 import { useWording } from '../../../lib/wording';
@@ -27,7 +27,7 @@ export function RoundEntry({ patient, form }: { patient: PatientRow; form: Measu
         {useLookAlikes().has(patient.id) && <Tag tone="low" label={t('patients.similarName')} />}
         {last && (
           <Text size="caption" color="muted">
-            {t('vitals.round.last', { reading: formatReading(last, wording), age: wording.age(last.takenAt, now) })}
+            {t('vitals.round.last', { reading: formatReading(last, wording), age: formatAge(last, now, wording) })}
           </Text>
         )}
       </View>

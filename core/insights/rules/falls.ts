@@ -1,5 +1,5 @@
 import { elapsed, HOUR, MINUTE } from '../../time/instants';
-import type { Reading } from '../../vitals/schema';
+import { isUntimed, type Reading } from '../../vitals/schema';
 import { formatReading } from '../../vitals/wording';
 import { readingEvidence, type Evidence, type Finding, type Rule } from '../finding';
 import type { Observations } from '../observations';
@@ -9,7 +9,7 @@ const NEAR = 2 * HOUR;
 
 function fallNear(kind: Finding['kind'], lows: readonly Reading[], { falls }: Observations): Finding | null {
   const pairs = falls.flatMap((at) =>
-    lows.filter((low) => !low.timeUncertain && Math.abs(elapsed(low.takenAt, at)) <= NEAR).map((low) => ({ at, low })),
+    lows.filter((low) => !isUntimed(low) && Math.abs(elapsed(low.takenAt, at)) <= NEAR).map((low) => ({ at, low })),
   );
   const latest = pairs.at(-1);
   if (!latest) return null;

@@ -1,6 +1,6 @@
 import { DAY, elapsed, HOUR, MINUTE } from '../../time/instants';
 import { addDays, dateIn } from '../../time/zones';
-import type { Reading } from '../../vitals/schema';
+import { isUntimed, type Reading } from '../../vitals/schema';
 import { meanOf, READINGS_FOR_VARIABILITY, summariseGlucose } from '../../vitals/statistics';
 import { highestOf, lowestOf, readingEvidence, todayIfCurrent, type Rule } from '../finding';
 import { formatReading } from '../../vitals/wording';
@@ -48,7 +48,7 @@ export const highAverage: Rule = ({ glucose, limits }) => {
 };
 
 export const sustainedHigh: Rule = ({ highs, now }) => {
-  const above = highs.filter(({ value1, timeUncertain }) => value1 > SUSTAINED_HIGH && !timeUncertain);
+  const above = highs.filter((high) => high.value1 > SUSTAINED_HIGH && !isUntimed(high));
   const times = above.map(({ takenAt }) => Date.parse(takenAt));
   const hasPartner = (index: number, direction: 1 | -1): boolean => {
     const gapTo = (other: number): number => Math.abs((times[other] ?? Infinity) - (times[index] ?? 0));
@@ -73,7 +73,7 @@ export const sustainedHigh: Rule = ({ highs, now }) => {
 
 export const veryHigh: Rule = ({ highs, timeZone, now }) => {
   const above = highs
-    .filter(({ value1, timeUncertain }) => value1 > VERY_HIGH && !timeUncertain)
+    .filter((high) => high.value1 > VERY_HIGH && !isUntimed(high))
     .map((reading) => ({ reading, date: dateIn(reading.takenAt, timeZone) }));
   const dates = new Set(above.map(({ date }) => date));
   const running = above

@@ -1,6 +1,6 @@
 import { DAY, elapsed, HOUR } from '../../time/instants';
 import { SEVERE_LOW_GLUCOSE } from '../../vitals/limits';
-import type { Reading } from '../../vitals/schema';
+import { isUntimed, type Reading } from '../../vitals/schema';
 import { lowestOf, readingEvidence, todayIfCurrent, type Rule } from '../finding';
 import { sayGlucose, sayMedicines, sayReading } from '../phrases';
 
@@ -56,7 +56,7 @@ export const lowNotRechecked: Rule = ({ lows, latestGlucose, away, now }) => {
 
 export const lateRechecks: Rule = ({ glucose, lows, now }) => {
   const unchecked = lows.filter((low) => {
-    if (low.timeUncertain || !needsTreating(low)) return false;
+    if (isUntimed(low) || !needsTreating(low)) return false;
     const next = glucose[glucose.indexOf(low) + 1];
     // For its first day, a low with nothing after it belongs to `lowNotRechecked`.
     return next ? elapsed(low.takenAt, next.takenAt) > RECHECK_WITHIN : elapsed(low.takenAt, now) > DAY;

@@ -36,6 +36,10 @@ describe('lows at one time of day', () => {
   it('are not read from a meter whose clock is wrong', () => {
     expect(check(lowsAtOneTime, { reading: nights({ timeUncertain: true }) })).toBeNull();
   });
+
+  it('are read from a meter whose clock’s error was corrected', () => {
+    expect(check(lowsAtOneTime, { reading: nights({ timeUncertain: true, timeCorrected: true }) })).not.toBeNull();
+  });
 });
 
 describe('highs', () => {

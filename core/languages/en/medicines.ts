@@ -103,6 +103,7 @@ export const medicines = {
   concerns: {
     allergy: 'This medicine conflicts with a recorded allergy. Ask the physician before giving it.',
     lowGlucose: 'Glucose was low: {{reading}}, {{age}}. Check it again, and ask the nurse or physician before giving.',
+    untimedGlucose: 'The meter could not tell when the latest glucose was taken. Take a new one before giving.',
     close:
       'Close to another dose. {{name}} was given: {{moment, midSentence}}. Ask the nurse or physician before giving.',
     notStarted: 'This order does not start until {{date}}.',

@@ -116,6 +116,7 @@ export const vitals = {
     spoken:
       '{{metric}} chart, {{days}} days. Readings: {{readings}}, from {{lowest}} to {{highest}}. Below the limits: {{below}}. Above: {{above}}. Latest: {{latest}}.',
   },
+  ageUnknown: 'time uncertain',
   log: {
     title: 'Readings',
     source: {

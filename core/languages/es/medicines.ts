@@ -118,6 +118,7 @@ export const medicines: typeof english = {
     allergy: 'Este medicamento es incompatible con una alergia anotada. Consulte al médico antes de darlo.',
     lowGlucose:
       'La glucosa estaba baja: {{reading}}, {{age}}. Mídala de nuevo y consulte a enfermería o al médico antes de dar la dosis.',
+    untimedGlucose: 'El medidor no indica cuándo se midió la última glucosa. Mídala de nuevo antes de dar la dosis.',
     close:
       'Muy cerca de otra dosis. Se dio {{name}}: {{moment, midSentence}}. Consulte a enfermería o al médico antes de darla.',
     notStarted: 'Esta pauta no empieza hasta el {{date}}.',

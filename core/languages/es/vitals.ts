@@ -118,6 +118,7 @@ export const vitals: typeof english = {
     spoken:
       'Gráfica de {{metric}}, {{days}} días. Lecturas: {{readings}}, de {{lowest}} a {{highest}}. Por debajo de los límites: {{below}}. Por encima: {{above}}. Última: {{latest}}.',
   },
+  ageUnknown: 'hora incierta',
   log: {
     title: 'Lecturas',
     source: {
