@@ -4,7 +4,7 @@ import type { Alert, AlertStatus } from '../../core/alerts/schema';
 import type { Page } from '../../core/api/call';
 import { before, DAY, type Instant } from '../../core/time/instants';
 import type { Gate, Selection } from '../access/gate';
-import { newestFirst } from '../http/paging';
+import { boundOf, newestFirst } from '../http/paging';
 import type { Context } from '../http/route';
 
 type Request = Context<typeof alertCalls.listAlerts>;
@@ -28,7 +28,7 @@ async function idsOfPage({ db, query }: Request, patientIds: string[]): Promise<
   let since = '';
   const pageOf = (ids: string[]) =>
     pages
-      .select(resolvedOf(db.selectFrom('alert').selectAll(), ids), query.after)
+      .select(resolvedOf(db.selectFrom('alert').selectAll(), ids), boundOf(query.after))
       .where('createdAt', '>=', since)
       .clearSelect();
   for (const id of patientIds) {
@@ -41,7 +41,7 @@ async function idsOfPage({ db, query }: Request, patientIds: string[]): Promise<
 async function resolved(request: Request): Promise<Alert[]> {
   const { actor, gate, db, now, query } = request;
   const pageFrom = (refine: (all: Selection<'alert'>) => Selection<'alert'>): Promise<Alert[]> =>
-    gate.list('alert', (all) => pages.select(refine(all), query.after), { archivedToo: true });
+    gate.list('alert', (all) => pages.select(refine(all), boundOf(query.after)), { archivedToo: true });
   const archived = db
     .selectFrom('patient')
     .select('id')
@@ -68,7 +68,9 @@ export async function listAlerts(request: Request): Promise<Page<Alert>> {
   const statuses = UNRESOLVED.filter((each) => !status || status === 'unresolved' || status === each);
   // An entry that arrives after archiving can still raise an alert, which must be seen.
   const unresolved = (all: Selection<'alert'>): Selection<'alert'> =>
-    pages.select(patientId ? all.where('patientId', '=', patientId) : all, after).where('status', 'in', statuses);
+    pages
+      .select(patientId ? all.where('patientId', '=', patientId) : all, boundOf(after))
+      .where('status', 'in', statuses);
   const found = [
     ...(statuses.length > 0 ? await request.gate.list('alert', unresolved) : []),
     ...(!status || status === 'resolved' ? await resolved(request) : []),

@@ -1,11 +1,12 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Compilable, type SelectQueryBuilder } from 'kysely';
 import type { QueryOf } from '../../core/api/call';
 import type { calls } from '../../core/api/calls';
+import type { Instant } from '../../core/time/instants';
 import type { Reading } from '../../core/vitals/schema';
 import { METRICS, type Metric } from '../../core/vitals/units';
-import { isPostgres } from '../database/queries';
+import { isPostgres, prepared } from '../database/queries';
 import type { Database, Tables } from '../database/schema';
-import { cursorOf, newestFirst } from '../http/paging';
+import { boundOf, cursorOf, newestFirst, type Bound } from '../http/paging';
 import { readingsOf } from './queries';
 import { readingTables } from './tables';
 
@@ -13,6 +14,7 @@ const PAGE_SIZE = 1000;
 const pages = newestFirst('takenAt', PAGE_SIZE);
 
 type JsonRows = SelectQueryBuilder<Tables, 'reading', { takenAt: string; id: string; json: string }>;
+type Joined = { rows: Buffer | null; count: number };
 
 const FIELDS = Object.keys({
   takenAt: true,
@@ -53,30 +55,37 @@ const COUNT = sql<number>`cast(count(*) as integer)`.as('count');
 /** Quotes inside a value are escaped, so this stands only where a row begins. */
 const ROW_START = `{"${FIELDS[0]}"`;
 
+type Span = [patientId: string, from: Instant, ...Bound];
+
+const dialectOf = (db: Database): typeof SQLITE => (isPostgres(db) ? POSTGRES : SQLITE);
+
+const rowsOf = (db: Database, metric: Metric, ...[patientId, from, ...bound]: Span): JsonRows =>
+  pages
+    .select(readingsOf(db, patientId, metric).where('takenAt', '>=', from), bound)
+    .clearSelect()
+    .select(['takenAt', 'id', dialectOf(db).row]);
+
+const joined = (db: Database, rows: JsonRows): Compilable<Joined> =>
+  db.selectFrom(rows.as('page')).select([dialectOf(db).rows, COUNT]);
+
+const pageOfOne = prepared((db, metric: Metric, ...span: Span) => joined(db, rowsOf(db, metric, ...span)));
+
+// One query per metric follows the index, where one over all three would sort the patient's whole history.
+const pageOfAll = prepared((db, ...span: Span) => {
+  const each = METRICS.map((metric) => db.selectFrom(rowsOf(db, metric, ...span).as('reading')).selectAll());
+  const all = each.reduce((earlier, next) => earlier.unionAll(next));
+  return joined(db, pages.select(db.selectFrom(all.as('reading')).selectAll()) as JsonRows);
+});
+
 /** A page as JSON. The database writes its bytes, which takes half the time of passing each row through JavaScript. */
 export async function readingsPageJson(
   db: Database,
   patientId: string,
-  { metric, from, to, after }: QueryOf<typeof calls.listReadings>,
+  { metric, from = '', to, after }: QueryOf<typeof calls.listReadings>,
 ): Promise<Buffer> {
-  const dialect = isPostgres(db) ? POSTGRES : SQLITE;
-
-  function pageOf(each: Metric): JsonRows {
-    let query = readingsOf(db, patientId, each).clearSelect().select(['takenAt', 'id', dialect.row]);
-    if (from) query = query.where('takenAt', '>=', from);
-    if (to) query = query.where('takenAt', '<', to);
-    return pages.select(query, after);
-  }
-
-  // One query per metric follows the index, where one over all three would sort the patient's whole history.
-  function pageOfAll(): JsonRows {
-    const each = METRICS.map((name) => db.selectFrom(pageOf(name).as('reading')).selectAll());
-    const all = each.reduce((earlier, next) => earlier.unionAll(next));
-    return pages.select(db.selectFrom(all.as('reading')).selectAll(), undefined) as JsonRows;
-  }
-
-  const page = metric ? pageOf(metric) : pageOfAll();
-  const { rows, count } = await db.selectFrom(page.as('page')).select([dialect.rows, COUNT]).executeTakeFirstOrThrow();
+  const span: Span = [patientId, from, ...boundOf(after, to)];
+  const [page] = await (metric ? pageOfOne(db, metric, ...span) : pageOfAll(db, ...span));
+  const { rows, count } = page as Joined;
   let items = rows ?? Buffer.alloc(0);
   let next: string | null = null;
   if (count > PAGE_SIZE) {

@@ -110,6 +110,10 @@ it('pages through equal times and mixed metrics with none lost or repeated', asy
   );
   const glucose = await admin.list('listReadings', { id: patient.id, query: { metric: 'glucose' } });
   expect(glucose).toEqual(listed.filter(({ metric }) => metric === 'glucose'));
+  const [from, to] = [items[6]!.takenAt, items[1]!.takenAt];
+  expect(await admin.list('listReadings', { id: patient.id, query: { from, to } })).toEqual(
+    listed.filter(({ takenAt }) => takenAt >= from && takenAt < to),
+  );
 });
 
 it('lists a reading exactly as it was stored, whatever its note holds', async () => {

@@ -37,6 +37,6 @@ export const readingTables: TableSet = {
         retractedBy: TEXT_OR_NULL,
         retractionReason: TEXT_OR_NULL,
       },
-      [{ on: ['patientId', 'metric', 'takenAt'] }],
+      [{ on: ['patientId', 'metric', 'takenAt', 'id'] }],
     ),
 };
