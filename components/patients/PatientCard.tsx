@@ -55,7 +55,7 @@ export const PatientCard = memo(function PatientCard(card: PatientCardProps): Re
   const { patient, now, hasLookAlike, reason, onAddReading } = card;
   const wording = useWording();
   const { t } = wording;
-  const recheckAt = patient.away ? null : recheckDueAt(patient.latestGlucose, patient.limits);
+  const recheckAt = recheckDueAt(patient);
   return (
     <Card flush>
       <Pressable
@@ -74,7 +74,8 @@ export const PatientCard = memo(function PatientCard(card: PatientCardProps): Re
             {whereabouts(patient, hasLookAlike, wording)}
           </Text>
         </View>
-        {patient.away ? <Tag tone="info" label={t('patients.away.tag')} /> : <LatestGlucose {...{ patient, now }} />}
+        {patient.away && <Tag tone="info" label={t('patients.away.tag')} />}
+        {(!patient.away || recheckAt) && <LatestGlucose {...{ patient, now }} />}
         {recheckAt && <Remark icon="alarm-outline" color="low" text={recheckText(recheckAt, now, wording)} />}
         {reason ? <Remark icon="flag-outline" color="primary" text={reason} /> : null}
         {hasLookAlike && <Remark icon="people-outline" color="muted" text={t('patients.similarName')} />}

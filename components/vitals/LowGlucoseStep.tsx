@@ -24,7 +24,7 @@ export function LowGlucoseStep({ patientId }: { patientId: string }): ReactNode 
   const { lowProtocol } = useFacility();
   const patient = useRecord('patient', patientId);
   const now = useNow(RECHECK_TICK);
-  const dueAt = patient && recheckDueAt(patient.latestGlucose, patient.limits);
+  const dueAt = patient && recheckDueAt(patient);
   if (!patient?.latestGlucose || !dueAt) return null;
   const low = patient.latestGlucose;
   return (

@@ -11,9 +11,9 @@ export function RecheckBanner({ patient }: { patient: PatientRow }): ReactNode {
   const { t } = wording;
   const now = useNow(RECHECK_TICK);
   const [isOpen, setIsOpen] = useState(false);
-  const dueAt = recheckDueAt(patient.latestGlucose, patient.limits);
+  const dueAt = recheckDueAt(patient);
   if (!dueAt && isOpen) setIsOpen(false);
-  if (!dueAt || patient.away) return null;
+  if (!dueAt) return null;
   return (
     <>
       <Banner

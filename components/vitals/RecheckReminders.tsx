@@ -17,10 +17,11 @@ export function RecheckReminders(): null {
 
   useEffect(() => {
     if (status !== 'ready') return;
-    const reminders = patients.flatMap(({ id, room, away, caretakerIds, latestGlucose, limits }) => {
-      const at = recheckDueAt(latestGlucose, limits);
+    const reminders = patients.flatMap((patient) => {
+      const { id, room, caretakerIds, latestGlucose } = patient;
+      const at = recheckDueAt(patient);
       const isMine = latestGlucose?.enteredBy === staffId || caretakerIds.includes(staffId);
-      if (!at || away || !isMine) return [];
+      if (!at || !isMine) return [];
       const words = { title: t('vitals.low.reminderTitle'), body: t('common.room', { room }) };
       return [
         { ...words, id: `${PREFIX}${latestGlucose?.id}`, channel: 'alerts' as const, url: `/patients/${id}`, at },

@@ -16,7 +16,7 @@ export type SheetContent = ComponentProps<typeof Sheet>;
 /** A low entered late, after a newer reading, calls for no treatment. */
 export function callsForLowStep(reading: Reading): boolean {
   const patient = recordNow('patient', reading.patientId);
-  return patient?.latestGlucose?.id === reading.id && recheckDueAt(reading, patient.limits) !== null;
+  return patient?.latestGlucose?.id === reading.id && recheckDueAt(patient) !== null;
 }
 
 interface EntryOptions {

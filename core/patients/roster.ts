@@ -36,8 +36,7 @@ export const byRoom = (a: Named, b: Named): number => compareKeys(keysOf(a).room
 
 /** A low that awaits its recheck comes first, then the most pressing step, then the most open alerts. */
 export function byAttention(steps: ReadonlyMap<string, { rank: number }>): (a: PatientRow, b: PatientRow) => number {
-  const awaitsRecheck = ({ away, latestGlucose, limits }: PatientRow): number =>
-    Number(!away && recheckDueAt(latestGlucose, limits) !== null);
+  const awaitsRecheck = (patient: PatientRow): number => Number(recheckDueAt(patient) !== null);
   const rank = ({ id }: PatientRow): number => steps.get(id)?.rank ?? -1;
   return (a, b) =>
     awaitsRecheck(b) - awaitsRecheck(a) || rank(b) - rank(a) || b.openAlerts - a.openAlerts || byRoom(a, b);

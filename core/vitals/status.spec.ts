@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { START, stored } from '../../tests/support/vitals';
+import { patientRow, START, stored } from '../../tests/support/vitals';
 import { after, DAY, MINUTE } from '../time/instants';
 import { DEFAULT_LIMITS } from './limits';
 import { isStale, latestOf, likelySlip, recheckDueAt, statusOf } from './status';
@@ -24,9 +24,19 @@ it('passes over a reading entered in error when finding the latest', () => {
   expect(latestOf([...others, valid, stored('glucose', 90, -DAY)], 'glucose')).toBe(valid);
 });
 
+const withGlucose = (value: number, fields = {}) =>
+  patientRow('Test Patient', '1', { latestGlucose: stored('glucose', value), ...fields });
+
 it('asks for a recheck 15 minutes after a low, and after nothing else', () => {
-  const due = [69, 70, 300].map((value) => recheckDueAt(stored('glucose', value), DEFAULT_LIMITS));
+  const due = [69, 70, 300].map((value) => recheckDueAt(withGlucose(value)));
   expect(due).toEqual([after(START, 15 * MINUTE), null, null]);
+});
+
+it('drops the recheck of a patient who has left since the low, but not of one measured while marked away', () => {
+  const due = [MINUTE, -DAY].map((offset) =>
+    recheckDueAt(withGlucose(60, { away: true, absences: [{ from: after(START, offset), to: null }] })),
+  );
+  expect(due).toEqual([null, after(START, 15 * MINUTE)]);
 });
 
 it('doubts a weight more than 5 kg from the one before it', () => {

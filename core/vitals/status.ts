@@ -1,3 +1,4 @@
+import type { PatientRow } from '../patients/schema';
 import { after, DAY, elapsed, MINUTE, type Instant } from '../time/instants';
 import { breachesOf, referenceWeights, type Limits, type Measurement } from './limits';
 import { counts, type Reading } from './schema';
@@ -37,10 +38,14 @@ export function latestOf(readings: readonly Reading[], metric: Metric): Reading 
 
 export const RECHECK_AFTER = 15 * MINUTE;
 
-/** When glucose should be taken again, for as long as the latest one is low. */
-export function recheckDueAt(latestGlucose: Reading | null, limits: Limits): Instant | null {
+/**
+ * When glucose should be taken again, for as long as the latest one is low. Going away ends that, but a low
+ * taken while marked away counts, since a patient can be back before anyone has said so.
+ */
+export function recheckDueAt({ latestGlucose, limits, away, absences }: PatientRow): Instant | null {
   if (!latestGlucose || statusOf(latestGlucose, limits).level !== 'low') return null;
-  return after(latestGlucose.takenAt, RECHECK_AFTER);
+  const hasLeftSince = away && absences.some(({ from }) => from > latestGlucose.takenAt);
+  return hasLeftSince ? null : after(latestGlucose.takenAt, RECHECK_AFTER);
 }
 
 const LIKELY_SLIP_KG = 5;

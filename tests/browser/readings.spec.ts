@@ -182,6 +182,16 @@ it('follows a low with the protocol and a recheck that stays until the next read
   await gone(page, /Recheck/);
 });
 
+it('keeps the recheck of a low for a patient who is still marked away', async () => {
+  const { admin, patient } = await home();
+  await admin.call('editPatient', { id: patient.id, body: { away: true } });
+  await admin.addReading(patient, 62);
+  const page = await openApp(server, admin);
+  await button(page, /^Test Patient.* Away 62 mg\/dL .*Recheck at/).click();
+  await button(page, 'What to do').click();
+  await see(sheet(page), 'Low glucose: 62 mg/dL');
+});
+
 it('reminds of the recheck when 15 minutes have passed since a low from elsewhere', async () => {
   const { admin, patient } = await home();
   await admin.addReading(patient, 60, { takenAt: server.now(-5 * MINUTE) });

@@ -16,7 +16,7 @@ function StopRow({ stop: { patient, reading, skipped }, onPress }: { stop: Stop;
   const wording = useWording();
   const now = useNow();
   const history = useChart(patient.id).data.reading;
-  const recheckAt = recheckDueAt(patient.latestGlucose, patient.limits);
+  const recheckAt = recheckDueAt(patient);
   return (
     <Card flush>
       <Row
