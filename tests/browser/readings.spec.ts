@@ -4,6 +4,8 @@ import { button, CRAMPED, expectAccessible, field, gone, openApp, screenshot, se
 import { eventually } from '../support/client';
 import { startTestServer, type TestServer } from '../support/server';
 
+const ABOVE_KEYPAD = { width: 390, height: 460 };
+
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
@@ -252,6 +254,21 @@ it('in a round, stops for a low, never carries digits to another patient, and ke
   await see(page, 'Skipped');
   await see(page, /Recheck at/);
   expect(await readingsOf(admin, patient, 1)).toMatchObject([{ value1: 58 }]);
+});
+
+it("keeps a round's digits in view between the banners and the keypad", async () => {
+  const { admin, patient } = await home();
+  await admin.addReading(patient, 40, { takenAt: server.now(-MINUTE) });
+  const page = await openApp(server, admin, { path: '/round' });
+  await button(page, 'Start round').click();
+  await see(page, 'Urgent: Low reading');
+  await page.setViewportSize(ABOVE_KEYPAD);
+  const isUncovered = (input: HTMLElement) => {
+    const { left, top, bottom, width } = input.getBoundingClientRect();
+    return [top + 2, bottom - 2].every((y) => document.elementFromPoint(left + width / 2, y) === input);
+  };
+  await expect.poll(() => box(page, 'Glucose').evaluate(isUncovered)).toBe(true);
+  await see(page, 'Room 12 · Random · 0 of 1 done');
 });
 
 it('takes "5,5" in Spanish on a small phone with larger text', async () => {

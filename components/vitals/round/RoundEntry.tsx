@@ -11,8 +11,14 @@ import { useLookAlikes } from '../../patients/usePatientLine';
 import type { MeasurementDraft } from '../useMeasurementDraft';
 import { ValueFields } from '../ValueFields';
 
+interface RoundEntryProps {
+  patient: PatientRow;
+  form: MeasurementDraft;
+  onFieldsHeight: (height: number) => void;
+}
+
 /** Stays mounted from one patient to the next, which keeps the keypad open. */
-export function RoundEntry({ patient, form }: { patient: PatientRow; form: MeasurementDraft }): ReactNode {
+export function RoundEntry({ patient, form, onFieldsHeight }: RoundEntryProps): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const now = useNow();
@@ -31,7 +37,9 @@ export function RoundEntry({ patient, form }: { patient: PatientRow; form: Measu
           </Text>
         )}
       </View>
-      <ValueFields autoFocus form={form} limits={patient.limits} />
+      <View onLayout={({ nativeEvent }) => onFieldsHeight(nativeEvent.layout.height)}>
+        <ValueFields autoFocus form={form} limits={patient.limits} />
+      </View>
     </Card>
   );
 }

@@ -24,6 +24,7 @@ export function RoundWalk({ round }: { round: Round }): ReactNode {
   const done = stops.filter(({ reading }) => reading).length;
   const [lastSaved, setLastSaved] = useState('');
   const [low, setLow] = useState<PatientRow>();
+  const [fieldsHeight, setFieldsHeight] = useState(0);
 
   const blank = { ...BLANK_DRAFT, metric, context };
   const form = useMeasurementDraft(currentId ?? '', blank, (reading) => {
@@ -56,6 +57,11 @@ export function RoundWalk({ round }: { round: Round }): ReactNode {
   }
 
   const progress = t('vitals.round.progress', { done, total: stops.length });
+  const subtitle = [
+    current && t('common.room', { room: current.room }),
+    metric === 'glucose' ? t(`vitals.context.${context}`) : t(`vitals.metric.${metric}`),
+    progress,
+  ];
   const header = (
     <View className="gap-3">
       <ProgressBar label={progress} fraction={done / stops.length} />
@@ -65,7 +71,7 @@ export function RoundWalk({ round }: { round: Round }): ReactNode {
         </Text>
       ) : null}
       {current ? (
-        <RoundEntry patient={current} form={form} />
+        <RoundEntry patient={current} form={form} onFieldsHeight={setFieldsHeight} />
       ) : done === stops.length ? (
         <Banner tone="success" title={t('vitals.round.complete')} />
       ) : (
@@ -94,9 +100,9 @@ export function RoundWalk({ round }: { round: Round }): ReactNode {
   return (
     <Screen
       scroll={false}
-      // The header never scrolls, so the name stays in view however little room the keypad leaves.
+      // The header never scrolls, so the name and the room stay in view however little space the keypad leaves.
       title={current?.name ?? t('vitals.round.title')}
-      subtitle={`${metric === 'glucose' ? t(`vitals.context.${context}`) : t(`vitals.metric.${metric}`)} · ${progress}`}
+      subtitle={subtitle.filter(Boolean).join(' · ')}
       actions={current && <Button compact variant="quiet" label={t('vitals.round.stop')} onPress={end} />}
       footer={footer}
     >
@@ -104,6 +110,7 @@ export function RoundWalk({ round }: { round: Round }): ReactNode {
         stops={stops}
         currentId={currentId}
         header={header}
+        fieldsHeight={fieldsHeight}
         onChoose={(id) => id !== currentId && moveOn({ currentId: id })}
       />
       {low && (

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type FlatList } from 'react-native';
 import type { Stop } from '../../../core/vitals/round';
 import { recheckDueAt, statusOf } from '../../../core/vitals/status';
@@ -48,14 +48,20 @@ interface StopListProps {
   stops: Stop[];
   currentId: string | null;
   header: ReactElement;
+  /** How much of the header's end is the fields being typed in. */
+  fieldsHeight: number;
   onChoose: (patientId: string) => void;
 }
 
 /** Who is left, then who is done. */
-export function StopList({ stops, currentId, header, onChoose }: StopListProps): ReactNode {
+export function StopList({ stops, currentId, header, fieldsHeight, onChoose }: StopListProps): ReactNode {
   const { t } = useWording();
   const list = useRef<FlatList<Stop>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [currentId]);
+  const [height, setHeight] = useState(Infinity);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  // Banners and the keypad can leave less room than the header takes, and nobody should type unseen digits.
+  const offset = currentId ? Math.max(0, headerHeight - Math.max(height, fieldsHeight)) : 0;
+  useEffect(() => list.current?.scrollToOffset({ offset, animated: false }), [currentId, offset]);
   const left = stops.filter(({ reading }) => !reading);
   const done = stops.filter(({ reading }) => reading);
   return (
@@ -63,7 +69,10 @@ export function StopList({ stops, currentId, header, onChoose }: StopListProps):
       ref={list}
       data={[...left, ...done]}
       keyExtractor={({ patient }) => patient.id}
-      ListHeaderComponent={header}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      ListHeaderComponent={
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
+      }
       renderItem={({ item }) => (
         <View className="gap-3">
           {item === left[0] && (
