@@ -97,7 +97,7 @@ export class Intake {
     for (const { id, absences } of newcomers) {
       // A patient who is back from the archive brings records that the lists left out.
       if (absences.length > 0) void refresher.refresh();
-      else refresher.fetchInTurn(`chart/${id}`);
+      else for (const kind of ['chart', 'history'] as const) refresher.fetchInTurn(`${kind}/${id}`);
     }
   }
 }

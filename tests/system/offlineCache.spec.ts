@@ -82,6 +82,12 @@ it("follows a colleague's readings, alerts and retractions over the socket", asy
   expect(device.views.list('alert')).toEqual([]);
 });
 
+it('fetches all the readings of a patient whom a colleague adds, ahead of the next dead spot', async () => {
+  await open();
+  const added = await admin.addPatient();
+  await expect(eventually(() => hasReadingsOf(added))).resolves.toBe(true);
+});
+
 it('catches up after a reconnection, fetching only the charts that changed', async () => {
   const other = await admin.addPatient();
   await open();
