@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { assignmentOn, isOngoing } from '../../core/diet/meals';
+import { assignmentOn, byPrecedence, isOngoing } from '../../core/diet/meals';
 import type { DietAssignment, DietPlan } from '../../core/diet/schema';
 import type { Patient } from '../../core/patients/schema';
 import { addDays } from '../../core/time/zones';
@@ -37,7 +37,7 @@ export function AssignedPlans({ patient, plans, assignments }: AssignedPlansProp
 
   const rows = assignments
     .filter((assignment) => isOngoing(assignment, today))
-    .sort((a, b) => b.startDate.localeCompare(a.startDate))
+    .sort(byPrecedence)
     .flatMap((assignment) => {
       const plan = plans.find(({ id }) => id === assignment.planId);
       if (!plan) return [];

@@ -1,14 +1,12 @@
 import { useMemo } from 'react';
-import { isOngoing } from '../../core/diet/meals';
+import { countOnPlan } from '../../core/diet/meals';
 import { useRecords } from '../../lib/cache';
 import { useToday } from '../../lib/today';
 
-/** How many of the visible patients have a running or coming assignment of a plan. */
+/** How many of the visible patients are on a plan, or due to start it. */
 export function usePlanPatients(planId: string): number {
   const assignments = useRecords('dietAssignment').data;
+  const plans = useRecords('dietPlan').data;
   const today = useToday();
-  return useMemo(() => {
-    const ongoing = assignments.filter((assignment) => assignment.planId === planId && isOngoing(assignment, today));
-    return new Set(ongoing.map(({ patientId }) => patientId)).size;
-  }, [assignments, planId, today]);
+  return useMemo(() => countOnPlan(planId, assignments, plans, today), [planId, assignments, plans, today]);
 }

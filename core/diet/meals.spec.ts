@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { intakeOf, plannedMeals, servingsOn } from './meals';
+import { countOnPlan, intakeOf, plannedMeals, servingsOn } from './meals';
 import { EATEN_PERCENTAGES, SLOTS } from './schema';
 
 const lunch = (day, items, carbsG = 40) => ({ day, slot: 'lunch', items, carbsG });
@@ -27,6 +27,17 @@ it('applies the latest start, up to and including its last day', () => {
   const both = [assigned('weekly', '2030-01-06', '2030-01-07'), assigned('daily', '2030-01-01')];
   const dates = ['2029-12-31', '2030-01-05', '2030-01-07', '2030-01-08'];
   expect(dates.map((date) => itemsOn(date, ...both))).toEqual([[], ['Soup'], ['Stew'], ['Soup']]);
+});
+
+it('counts a patient on a plan until a later one takes over', () => {
+  const assignments = [
+    { ...assigned('daily', '2030-01-01'), patientId: 'stays' },
+    { ...assigned('daily', '2030-01-01'), patientId: 'moves' },
+    { ...assigned('weekly', '2030-01-06'), patientId: 'moves' },
+  ];
+  const countsOn = (date) => plans.map(({ id }) => countOnPlan(id, assignments, plans, date));
+  expect(countsOn('2030-01-05')).toEqual([2, 1]);
+  expect(countsOn('2030-01-06')).toEqual([1, 1]);
 });
 
 it('keeps a recorded meal as served, and takes the latest record of it', () => {

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import { compareInstants } from '../time/instants';
 import { weekdayOf, type CalendarDate } from '../time/zones';
 import {
@@ -14,7 +15,11 @@ import {
 export const isOngoing = ({ startDate, endDate }: DietAssignment, date: CalendarDate): boolean =>
   endDate === null || (endDate >= date && endDate >= startDate);
 
-/** Of one patient's assignments that cover the date, the one that started last; of those, the last entered. */
+/** The latest start first; of equal starts, the last entered. */
+export const byPrecedence = (a: DietAssignment, b: DietAssignment): number =>
+  compareInstants(b.startDate + b.enteredAt + b.id, a.startDate + a.enteredAt + a.id);
+
+/** Which of one patient's assignments applies on the date. */
 export function assignmentOn(
   assignments: readonly DietAssignment[],
   plans: readonly DietPlan[],
@@ -22,8 +27,21 @@ export function assignmentOn(
 ): DietAssignment | undefined {
   return assignments
     .filter((it) => it.startDate <= date && isOngoing(it, date) && plans.some(({ id }) => id === it.planId))
-    .sort((a, b) => compareInstants(a.startDate + a.enteredAt + a.id, b.startDate + b.enteredAt + b.id))
-    .at(-1);
+    .sort(byPrecedence)
+    .at(0);
+}
+
+/** The patients who are on the plan or are due to start it. One who has moved to a later plan is not among them. */
+export function countOnPlan(
+  planId: string,
+  assignments: readonly DietAssignment[],
+  plans: readonly DietPlan[],
+  date: CalendarDate,
+): number {
+  const isOnPlan = (own: DietAssignment[]): boolean =>
+    assignmentOn(own, plans, date)?.planId === planId ||
+    own.some((it) => it.planId === planId && it.startDate > date && isOngoing(it, date));
+  return [...groupBy(assignments, ({ patientId }) => patientId).values()].filter(isOnPlan).length;
 }
 
 export function plannedMeals(
