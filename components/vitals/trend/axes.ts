@@ -15,7 +15,9 @@ export function dateTicks(period: Period, { date, facility }: Wording): Ticks {
   const dates = datesIn(period, facility.timeZone);
   const isWeek = dates.length <= WEEK;
   const every = isWeek ? 1 : Math.ceil(dates.length / DATE_LABELS);
-  const labelled = dates.filter((_, index) => index % every === Math.floor(every / 2));
+  // Centred on the axis, since a label near its end would be cut off.
+  const first = Math.floor(((dates.length - 1) % every) / 2);
+  const labelled = dates.filter((_, index) => index % every === first);
   return new Map(
     labelled.map((day) => [
       Date.parse(instantAt(day, '12:00', facility.timeZone)),
