@@ -1,4 +1,5 @@
 import type { Occurrence } from '../../core/events/occurrences';
+import { groupBy } from '../../core/groupBy';
 import { MISSED_AFTER, type Dose } from '../../core/medicines/doses';
 import type { Patient } from '../../core/patients/schema';
 import { fold } from '../../core/text/fold';
@@ -45,16 +46,6 @@ const tallyOf = (doses: readonly Dose[]): Tally => ({
   marked: doses.filter(({ mark }) => mark).length,
   missed: doses.filter(({ status }) => status === 'missed').length,
 });
-
-function groupBy(doses: readonly Dose[], keyOf: (dose: Dose) => string): Map<string, Dose[]> {
-  const groups = new Map<string, Dose[]>();
-  for (const dose of doses) {
-    const group = groups.get(keyOf(dose));
-    if (group) group.push(dose);
-    else groups.set(keyOf(dose), [dose]);
-  }
-  return groups;
-}
 
 /** The rows of the Schedule tab: by time, and within a time by room, as a round is walked. */
 export function agendaOf({
