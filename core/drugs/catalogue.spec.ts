@@ -12,6 +12,7 @@ import {
   PRODUCTS,
   substanceNamed,
 } from './catalogue';
+import words from './data/words.json';
 import { allTerms } from './lexicon';
 import { precautionsFor } from './medicine';
 
@@ -23,7 +24,7 @@ const exists = (id) => substanceNamed(id) ?? classWithId(id);
 it('names only substances, classes and precautions that exist', () => {
   expect([...all('ingredients'), ...all('contains')].filter((name) => !substanceNamed(name))).toEqual([]);
   expect(all('classes').filter((id) => !classWithId(id))).toEqual([]);
-  expect(all('mayMean').filter((id) => !exists(id))).toEqual([]);
+  expect([...all('mayMean'), ...all('after', words.describing)].filter((id) => !exists(id))).toEqual([]);
   expect(new Set(all('precautions'))).toEqual(new Set(Object.keys(PRECAUTIONS)));
 });
 

@@ -5,7 +5,7 @@ import { phraseOf, soundOf } from './spelling';
 
 export interface Term extends Meaning {
   /** `symptom` words are harmless in an allergy, but can name another product: Tylenol Cold is not Tylenol. */
-  kind: 'name' | 'filler' | 'symptom' | 'noAllergy';
+  kind: 'name' | 'form' | 'filler' | 'symptom' | 'noAllergy';
   /** As the catalogue spells it. */
   spelling: string;
   isBrand: boolean;
@@ -40,7 +40,8 @@ export const allTerms = lazily((): { phrase: string; sounds: string[]; term: Ter
       named(distinct([label.en, label.es, ...names]), [], { classes: [id] }),
     ),
     ...words.noAllergy.map((word) => term('noAllergy', word)),
-    ...[...words.salts, ...words.forms, ...words.directions, ...words.grammar].map((word) => term('filler', word)),
+    ...[...words.directions, ...words.grammar].map((word) => term('filler', word)),
+    ...[...words.salts, ...words.forms].map((word) => term('form', word)),
     ...words.symptoms.map((word) => term('symptom', word)),
   ].map((entry) => {
     const phrase = phraseOf(entry.spelling);

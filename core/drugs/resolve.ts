@@ -1,6 +1,6 @@
 import { MAX_NAME } from '../api/fields';
 import { remembering } from '../remembering';
-import { distinct, ingredientCoded, lineageOf, substanceNamed } from './catalogue';
+import { distinct, ingredientCoded, lineageOf, OTHER_ALLERGENS, substanceNamed } from './catalogue';
 import { correct, recognise, UNKNOWN, type Reading } from './correction';
 import cues from './data/words.json';
 import { termSounding, termSpelled, type Term } from './lexicon';
@@ -27,7 +27,7 @@ const LONGEST_PHRASE = 6;
 const MAX_CORRECTIONS = 6;
 const MAX_REMEMBERED = 4000;
 const LATEST_CLOCK_NUMBER = 59;
-const MINERALS = new Set(cues.minerals);
+const DESCRIBED_BY = new Map(cues.describing.flatMap(({ words, after }) => words.map((word) => [word, after])));
 const JOINING = new Set(cues.joining);
 const BEFORE_A_PURPOSE = new Set(cues.beforeAPurpose);
 const AFTER_A_BRAND = new Set(cues.afterABrand);
@@ -58,10 +58,36 @@ function phraseAt(words: ReadWord[], start: number): { term?: Term; length: numb
   return { length: 1 };
 }
 
-/** Calcium is only a salt in "atorvastatin calcium", and PEN is penicillin only as an allergen by itself. */
-function onlyDescribes(word: string, previous: string, followsAName: boolean, side: Side): boolean {
-  if (MINERALS.has(word)) return followsAName && !MINERALS.has(previous);
-  return /^pens?$/.test(word) && (followsAName || side === 'medicine');
+/**
+ * Calcium is only a salt in "atorvastatin calcium", and PEN only a device in "Lantus pen" or an order.
+ * After any other name each is the next item of a list, as in "codeine pen".
+ */
+function onlyDescribes(word: string, item: Term[], side: Side): boolean {
+  if (side === 'medicine' && /^pens?$/.test(word)) return true;
+  const described = DESCRIBED_BY.get(word);
+  if (!described) return false;
+  const previous = item
+    .map(({ ingredients, classes }) => [...ingredients, ...classes])
+    .findLast((ids) => ids.length > 0);
+  return (previous ?? []).flatMap(lineageOf).some((id) => described.includes(id));
+}
+
+/** No order is for a food, so there "cod" is short for codeine. */
+function asOrdered(term: Term): Term {
+  const meant = OTHER_ALLERGENS.find(({ name }) => name === term.spelling)?.mayMean?.[0];
+  return (meant && termSpelled(meant)) || term;
+}
+
+/** An item that is only a salt or a form, as in "PCN, eye drops", is an allergy to something unnamed. */
+function unnamedItems(words: ReadWord[]): string[] {
+  const items: ReadWord[][] = [[]];
+  for (const word of words) {
+    if (word.after === 'comma') items.push([]);
+    items.at(-1)?.push(word);
+  }
+  return items
+    .filter((item) => item.every((_, at) => phraseAt(item, at).term?.kind === 'form'))
+    .flatMap((item) => item.map(({ text }) => text));
 }
 
 /** "PM" and "Plus" mark another product, unless one tells the time or the other leads to a further name. */
@@ -84,12 +110,15 @@ function isAboutDosing(words: ReadWord[], at: number): boolean {
 const marksAVariant = (words: ReadWord[], at: number): boolean =>
   AFTER_A_BRAND.has(words[at]?.text ?? '') && words[at]?.after !== 'comma' && !isAboutDosing(words, at);
 
+const isPlural = ({ text }: Word): boolean => text.endsWith('s');
+
 const holds = (classId: string, terms: Term[]): boolean =>
   terms.some(({ ingredients }) => ingredients.some((name) => lineageOf(name).includes(classId)));
 
 function findNames(words: ReadWord[], side: Side): { terms: Term[]; unknownWords: string[]; saysNoAllergy: boolean } {
   const items: Term[][] = [[]];
-  const unknownWords: string[] = [];
+  const unknownWords = side === 'allergen' ? unnamedItems(words) : [];
+  const plurals: Term[] = [];
   let saysNoAllergy = false;
   let followsABrand = false;
   let symptomsExpected = side === 'allergen';
@@ -105,16 +134,19 @@ function findNames(words: ReadWord[], side: Side): { terms: Term[]; unknownWords
     if (isUnknown || (followsABrand && marksAVariant(words, at))) unknownWords.push(word.text);
     followsABrand = term?.isBrand || (followsABrand && (isNumber(word.text) || WITHIN_A_BRAND.has(word.text)));
 
-    if (length > 1 || !onlyDescribes(word.text, words[at - 1]?.text ?? '', item.length > 0, side)) {
+    if (length > 1 || !onlyDescribes(word.text, item, side)) {
       const otherReadings = word.sounds.slice(1).flatMap((sound) => termSounding(sound) ?? []);
-      item.push(...[term ?? [], otherReadings].flat().filter(({ kind }) => kind === 'name'));
+      const names = [term ?? [], otherReadings].flat().filter(({ kind }) => kind === 'name');
+      item.push(...(side === 'medicine' ? names.map(asOrdered) : names));
+      if (side === 'allergen' && words.slice(at, at + length).some(isPlural)) plurals.push(...names);
     }
     at += length;
   }
 
-  // A class beside one of its members only describes it: "Lantus insulin". In a list of allergens it stands alone.
+  // A class beside one of its members only describes it: "Lantus insulin".
+  // As an allergen it stands alone in a list, and in the plural: "opioids such as codeine".
   const terms = (side === 'allergen' ? items : [items.flat()]).flatMap((item) =>
-    item.filter(({ classes }) => !classes.some((classId) => holds(classId, item))),
+    item.filter((term) => plurals.includes(term) || !term.classes.some((classId) => holds(classId, item))),
   );
   return { terms: distinct(terms), unknownWords, saysNoAllergy };
 }

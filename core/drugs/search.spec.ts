@@ -18,6 +18,7 @@ it.each([
   ['paracetamol', 'acetaminophen'],
   ['lisinopril hctz', 'lisinopril / hydrochlorothiazide'],
   ['Telmisartan-Hydrochlorothiazid', 'telmisartan / hydrochlorothiazide'],
+  ['Acetaminophen-Cod #3', 'acetaminophen / codeine'],
   ['potassium', 'potassium chloride'],
   ['iron', 'ferrous sulfate'],
   ['penicillin', 'penicillin V'],
