@@ -63,6 +63,14 @@ describe('a step marked done', () => {
     expect(kindsOf({ reading: [...readings, ...rechecked(-5, 45)], insightMark })).toEqual(['severe_low']);
   });
 
+  it('leaves the physician to be told once a very low glucose is treated', () => {
+    const contents = { reading: [...routine(), reading(on(0, 13), 48)] };
+    const treated = [markOf('low_not_rechecked', contents)];
+    expect(kindsOf({ ...contents, insightMark: treated })).toEqual(['severe_low']);
+    const told = markOf('severe_low', { ...contents, insightMark: treated });
+    expect(kindsOf({ ...contents, insightMark: [...treated, told] })).toEqual([]);
+  });
+
   it('returns the next day if it is one of the four, by the facility’s calendar', () => {
     const contents = { reading: routine(() => 200), facility: { timeZone: 'America/Chicago' } };
     const marked = { ...contents, insightMark: [markOf('high_average', contents)] };

@@ -73,8 +73,12 @@ export const keysToRemember = (insight: Insight): string[] =>
     ),
   ].slice(0, MAX_BATCH);
 
+/** Treating a low is first aid: the steps that had merged into it, such as telling the physician, are still owed. */
+const covers = (mark: InsightMark, { kind }: Finding): boolean =>
+  mark.kind === kind || (mark.kind !== 'low_not_rechecked' && mark.mergedKinds.includes(kind));
+
 function markThatHolds(finding: Finding, { marks, today, timeZone }: Observations): InsightMark | null {
-  const own = marks.filter(({ kind, mergedKinds }) => kind === finding.kind || mergedKinds.includes(finding.kind));
+  const own = marks.filter((mark) => covers(mark, finding));
   const latest = own.at(-1);
   if (!latest) return null;
   if (DAILY_KINDS.includes(finding.kind)) return dateIn(latest.at, timeZone) >= today ? latest : null;
