@@ -53,6 +53,7 @@ const ROUND_FIGURE = 10;
  * the level that only the top 40% pass. Otherwise no pattern could show in someone who is always high.
  */
 export function standingOutAbove(checks: readonly Check[], limits: Limits): number {
+  if (checks.filter(({ high }) => high).length <= checks.length / 2) return limits.glucose.high;
   const values = checks.map(({ reading }) => reading.value1).sort((a, b) => b - a);
   const usual = values[Math.floor(values.length * TOP_SHARE)] ?? 0;
   return Math.max(limits.glucose.high, Math.ceil(usual / ROUND_FIGURE) * ROUND_FIGURE);

@@ -54,6 +54,16 @@ describe('highs', () => {
     expect(check(highsAtOneTime, { reading: always }).sentence).toContain('13 of 13 checks were above 230 mg/dL');
   });
 
+  it('go by the limit while no more than half of the checks are above it', () => {
+    const twiceDaily = range(-10, -1).flatMap((day) => [
+      reading(on(day, 7), 190 - 10 * day),
+      reading(on(day, 17), 120),
+    ]);
+    expect(check(highsAtOneTime, { reading: twiceDaily }).sentence).toContain('10 of 10 checks were above 180');
+    const mostly = [...twiceDaily, reading(on(0, 7), 300)];
+    expect(check(highsAtOneTime, { reading: mostly }).sentence).toContain('8 of 11 checks were above 220');
+  });
+
   it('gather in one context, at whatever time', () => {
     const afterMeals = (count) => ({
       reading: routine().map((one, index) =>
