@@ -82,11 +82,18 @@ export function createCommitter(db: Database, grouping: Grouping, channel: Notic
     running -= 1;
   }
 
+  /** Lets a burst finish arriving, so that it shares one sync. A lone write waits for no timer. */
+  function drainAfterBurst(gathered: number): void {
+    const isGrowing = waiting.length > gathered && waiting.length < grouping.writesPerTransaction;
+    if (isGrowing) setImmediate(drainAfterBurst, waiting.length);
+    else void drain();
+  }
+
   return (actorId, work) =>
     new Promise((resolve, reject) => {
       waiting.push({ actorId, work, resolve: resolve as Job['resolve'], reject, attempts: 0 });
       if (running === grouping.transactionsAtOnce) return;
       running += 1;
-      setImmediate(drain);
+      setImmediate(drainAfterBurst, 0);
     });
 }
