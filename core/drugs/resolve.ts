@@ -31,6 +31,8 @@ const DESCRIBED_BY = new Map(cues.describing.flatMap(({ words, after }) => words
 const JOINING = new Set(cues.joining);
 const BEFORE_A_PURPOSE = new Set(cues.beforeAPurpose);
 const AFTER_A_BRAND = new Set(cues.afterABrand);
+/** Straight after a name these count nothing, and stand for a second ingredient: "losartan H". */
+const UNIT_LETTERS = new Set(cues.unitLetters);
 const WITHIN_A_BRAND = new Set(cues.withinABrand);
 const AFTER_AN_AMOUNT = new Set(cues.afterAnAmount);
 const AFTER_A_COUNT = new Set(cues.afterACount);
@@ -121,6 +123,7 @@ function findNames(words: ReadWord[], side: Side): { terms: Term[]; unknownWords
   const plurals: Term[] = [];
   let saysNoAllergy = false;
   let followsABrand = false;
+  let followsAName = false;
   let symptomsExpected = side === 'allergen';
 
   for (let at = 0; at < words.length;) {
@@ -131,7 +134,9 @@ function findNames(words: ReadWord[], side: Side): { terms: Term[]; unknownWords
     symptomsExpected ||= BEFORE_A_PURPOSE.has(word.text);
     saysNoAllergy ||= term?.kind === 'noAllergy' && side === 'allergen';
     const isUnknown = term ? term.kind === 'symptom' && !symptomsExpected : !isHarmless(words, at);
-    if (isUnknown || (followsABrand && marksAVariant(words, at))) unknownWords.push(word.text);
+    const isVariant = (followsABrand && marksAVariant(words, at)) || (followsAName && UNIT_LETTERS.has(word.text));
+    if (isUnknown || isVariant) unknownWords.push(word.text);
+    followsAName = term?.kind === 'name';
     followsABrand = term?.isBrand || (followsABrand && (isNumber(word.text) || WITHIN_A_BRAND.has(word.text)));
 
     if (length > 1 || !onlyDescribes(word.text, item, side)) {
