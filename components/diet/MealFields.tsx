@@ -26,7 +26,7 @@ export function MealFields({ slot, items, carbs }: MealFieldsProps): ReactNode {
           decimal
           label={t('diet.carbsOf', { slot: name })}
           unit={t('diet.carbUnit')}
-          className="w-48"
+          className="w-48 shrink"
           {...carbs}
           error={undefined}
         />
