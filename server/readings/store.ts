@@ -1,5 +1,6 @@
 import { alertsForReadings } from '../../core/alerts/fromReadings';
 import { Refusal } from '../../core/api/refusal';
+import { groupBy } from '../../core/groupBy';
 import { before } from '../../core/time/instants';
 import { WEIGHT_WINDOW } from '../../core/vitals/limits';
 import type { Reading } from '../../core/vitals/schema';
@@ -28,11 +29,7 @@ async function meterKeys(readings: Reading[], { db }: RecordContext): Promise<Ma
 }
 
 async function alertOn(readings: Reading[], { gate, db, write, now, origin }: RecordContext): Promise<void> {
-  const byPatient = new Map<string, Reading[]>();
-  for (const reading of readings) {
-    if (!byPatient.get(reading.patientId)?.push(reading)) byPatient.set(reading.patientId, [reading]);
-  }
-  for (const [patientId, own] of byPatient) {
+  for (const [patientId, own] of groupBy(readings, (reading) => reading.patientId)) {
     const patient = gate.linked('patient', patientId);
     const [firstWeighing] = own.flatMap(({ metric, takenAt }) => (metric === 'weight' ? takenAt : [])).sort();
     const weights = firstWeighing
