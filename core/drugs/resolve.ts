@@ -134,8 +134,8 @@ function findNames(words: ReadWord[], side: Side): { terms: Term[]; unknownWords
     symptomsExpected ||= BEFORE_A_PURPOSE.has(word.text);
     saysNoAllergy ||= term?.kind === 'noAllergy' && side === 'allergen';
     const isUnknown = term ? term.kind === 'symptom' && !symptomsExpected : !isHarmless(words, at);
-    const isVariant = (followsABrand && marksAVariant(words, at)) || (followsAName && UNIT_LETTERS.has(word.text));
-    if (isUnknown || isVariant) unknownWords.push(word.text);
+    const isLoneLetter = followsAName && length === 1 && UNIT_LETTERS.has(word.text);
+    if (isUnknown || isLoneLetter || (followsABrand && marksAVariant(words, at))) unknownWords.push(word.text);
     followsAName = term?.kind === 'name';
     followsABrand = term?.isBrand || (followsABrand && (isNumber(word.text) || WITHIN_A_BRAND.has(word.text)));
 
